@@ -1,0 +1,9 @@
+export function findPhi() {
+  return [];
+}
+export function maskPhi(text) {
+  return text;
+}
+export function createPhiMasker() {
+  return (text) => text;
+}

@@ -1,0 +1,1 @@
+export const RESCAN_WINDOW_MS = 10_000;

@@ -1,0 +1,6 @@
+import { createFailure } from '../findings.js';
+
+export const emvSanityCheck = {
+  code: 'emv-sanity',
+  inspectPayload: ({ text }) => (text.startsWith('00020') ? createFailure('unread') : null),
+};
