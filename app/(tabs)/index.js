@@ -1,0 +1,3 @@
+import ScanScreen from '../../screens/ScanScreen';
+
+export default ScanScreen;

@@ -1,0 +1,3 @@
+import ToolsScreen from '../../screens/ToolsScreen';
+
+export default ToolsScreen;

@@ -1,0 +1,3 @@
+import VerdictScreen from '../../screens/VerdictScreen';
+
+export default VerdictScreen;

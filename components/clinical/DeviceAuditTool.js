@@ -1,0 +1,3 @@
+export function DeviceAuditTool() {
+  return null;
+}

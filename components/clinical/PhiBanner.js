@@ -1,0 +1,3 @@
+export function PhiBanner() {
+  return null;
+}

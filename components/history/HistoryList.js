@@ -1,0 +1,62 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Layout } from '../../constants/Layout';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { getText } from '../../locales';
+import { formatDate } from '../../utils/dates';
+import { SectionTitle } from '../SectionTitle';
+import { showToast } from '../Toast';
+import { HistoryRow } from './HistoryRow';
+
+function getDayTitle(createdAt, now) {
+  const dayCount = differenceInCalendarDays(now, createdAt);
+  if (dayCount === 0) return getText('history.today');
+  return dayCount === 1 ? getText('history.yesterday') : formatDate(createdAt);
+}
+
+export function HistoryList({ scans, masksPhi, header, emptyState, onEndReached }) {
+  const { clock, scanHistory } = useServices();
+  const [isSwiping, setIsSwiping] = useState(false);
+  const deleteScan = useSaveAction(scanHistory.deleteScan, {
+    onSuccess: () => showToast(getText('history.deleted')),
+  });
+
+  function renderScan({ item: scan, index }) {
+    const startsDay =
+      index === 0 || differenceInCalendarDays(scans[index - 1].createdAt, scan.createdAt) !== 0;
+    return (
+      <View style={styles.item}>
+        {startsDay && (
+          <SectionTitle style={styles.dayTitle}>{getDayTitle(scan.createdAt, clock.getTime())}</SectionTitle>
+        )}
+        <HistoryRow scan={scan} masksPhi={masksPhi} onDelete={deleteScan} onSwipeChange={setIsSwiping} />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      testID="history-list"
+      data={scans}
+      renderItem={renderScan}
+      initialNumToRender={9}
+      windowSize={7}
+      scrollEnabled={!isSwiping}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onEndReached={onEndReached}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: Layout.screenPadding, paddingTop: 4, paddingBottom: 8 },
+  item: { paddingBottom: 10 },
+  dayTitle: { paddingTop: 8, paddingBottom: 8 },
+});

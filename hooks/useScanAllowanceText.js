@@ -1,0 +1,3 @@
+export function useScanAllowanceText() {
+  return null;
+}

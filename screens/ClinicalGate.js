@@ -1,0 +1,3 @@
+export function ClinicalGate({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function createAuditTrail() {
+  return { appendEntry: async () => {}, recordAction: async () => {} };
+}

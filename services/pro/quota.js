@@ -1,0 +1,5 @@
+export class QuotaExceededError extends Error {}
+
+export function createQuota() {
+  return { chargeUsage: async () => {} };
+}
