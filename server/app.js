@@ -1,20 +1,46 @@
 import express from 'express';
+import { rateLimit } from 'express-rate-limit';
 import helmet from 'helmet';
+import createError from 'http-errors';
 
 import { createCertificateRouter } from './certificates/router.js';
 import { createEntitlementRouter } from './entitlements/router.js';
+import { createErrorHandler } from './errorHandler.js';
+import { createLogger } from './logger.js';
 import { createProductRouter } from './products/router.js';
 
-/** `dependencies` holds `settings`, `sequelize` and whatever a router accepts in place of its default I/O. */
+// No reply is a web page, so none may load anything or be framed.
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+};
+
+function createRateLimiter(limit) {
+  return rateLimit({
+    windowMs: 60_000,
+    limit,
+    standardHeaders: 'draft-7',
+    legacyHeaders: false,
+    handler: (_request, _response, next) => next(createError(429, { code: 'rate_limited' })),
+  });
+}
+
+/**
+ * `dependencies` holds `settings`, `sequelize`, optionally `logger`, and whatever a router accepts in place
+ * of its default I/O.
+ */
 export function createApp(dependencies) {
+  const { settings, logger = createLogger(settings.LOG_LEVEL) } = dependencies;
   const app = express();
-  app.use(helmet());
+  app.set('trust proxy', settings.TRUSTED_PROXY_COUNT);
+
+  app.use(helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }));
   app.get('/health', (_request, response) => response.json({ status: 'ok' }));
+  app.use('/v1', createRateLimiter(settings.RATE_LIMIT_PER_MINUTE));
   app.use('/v1', createCertificateRouter(dependencies));
   app.use('/v1', createEntitlementRouter(dependencies));
   app.use('/v1', createProductRouter(dependencies));
-  app.use((error, _request, response, _next) => {
-    response.status(error.status ?? 500).json({ error: error.status ? error.code : 'internal_error' });
-  });
+  app.use((_request, _response, next) => next(createError(404, { code: 'route_not_found' })));
+  app.use(createErrorHandler(logger));
   return app;
 }

@@ -1,0 +1,5 @@
+import { z } from 'zod';
+
+export const certificateSettingsShape = {
+  MAX_CERTIFICATE_LOOKUPS: z.coerce.number().int().min(1).max(4096).default(256),
+};
