@@ -2,6 +2,7 @@ import { CHECKS } from './checks/index.js';
 import { DANGEROUS_SCORE, SUSPICIOUS_SCORE, createPass } from './findings.js';
 import { parseLink } from './link.js';
 
+export { isPrivateHost, isPublicHostName } from '../hosts/index.js';
 export { DANGEROUS_SCORE, SUSPICIOUS_SCORE, parseLink };
 
 /** The capacity of the largest QR code. */
