@@ -1,6 +1,12 @@
-import { API_URL } from './config/environment';
+import { registerRootComponent } from 'expo';
+
+import { getApiUrl } from './config/environment';
+import MissingServerScreen from './screens/MissingServerScreen';
 import { createPhoneServices } from './services/createPhoneServices';
 import { createPortableServices } from './services/createPortableServices';
 import { start } from './start';
 
-start({ ...createPortableServices(API_URL), ...createPhoneServices() });
+const apiUrl = getApiUrl();
+
+if (apiUrl) start({ ...createPortableServices(apiUrl), ...createPhoneServices() });
+else registerRootComponent(MissingServerScreen);
