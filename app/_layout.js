@@ -1,6 +1,7 @@
+import CrashScreen from '../screens/CrashScreen';
 import RootLayout from '../screens/RootLayout';
 
-// A deep link to a modal screen still has the tabs beneath it.
-export const unstable_settings = { anchor: '(tabs)' };
+// With the anchor, a deep link to a modal screen still has the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashScreen };
 
 export default RootLayout;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { AboutSettings } from '../components/about/AboutSettings';
 import { Card, ListCard } from '../components/Card';
 import { ChoiceChips } from '../components/ChoiceChips';
 import { ClinicalSettings } from '../components/clinical/ClinicalSettings';
@@ -75,6 +76,7 @@ export default function SettingsScreen() {
       <ClinicalSettings />
       <AppearanceSettings />
       <DataSettings />
+      <AboutSettings />
     </TabScreen>
   );
 }

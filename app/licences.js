@@ -1,0 +1,3 @@
+import LicencesScreen from '../screens/LicencesScreen';
+
+export default LicencesScreen;

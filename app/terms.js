@@ -1,0 +1,3 @@
+import TermsScreen from '../screens/TermsScreen';
+
+export default TermsScreen;
