@@ -10,5 +10,5 @@ module.exports = {
   ios: { bundleIdentifier: ios.bundleIdentifier },
   android: { package: android.package },
   platforms: ['ios', 'android', 'web'],
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: '../assets/images/icon.png' },
 };

@@ -1,7 +1,0 @@
-// Keeps the Expo CLI from contacting Expo's servers or opening windows.
-export const EXPO_ENVIRONMENT = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-  BROWSER: 'none',
-};
