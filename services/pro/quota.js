@@ -1,5 +1,60 @@
-export class QuotaExceededError extends Error {}
+import { findExhaustedResource, getRemainingCounts, incrementUsage } from '@wary/core/quota';
+import { endOfDay } from 'date-fns/endOfDay';
+import { format } from 'date-fns/format';
 
-export function createQuota() {
-  return { chargeUsage: async () => {} };
+import { saveUsage, selectUsage } from '../store/usageTable';
+
+/** Today's free limit of `resource` is used up. Nothing was charged. */
+export class QuotaExceededError extends Error {
+  constructor(resource) {
+    super(`Daily limit reached for resource "${resource}"`);
+    this.resource = resource;
+  }
+}
+
+/** Enforces the daily limits. `resources` is a list of keys of DAILY_LIMITS. Pro usage is not counted. */
+export function createQuota({ clock, database, subscription }) {
+  function getUsageDate() {
+    return format(clock.getTime(), 'yyyy-MM-dd');
+  }
+
+  /** Milliseconds until the next local midnight. */
+  function getResetDelay() {
+    const time = clock.getTime();
+    return endOfDay(time).getTime() + 1 - time;
+  }
+
+  async function isExempt(resources) {
+    return resources.length === 0 || (await subscription.getEntitlement()).isPro;
+  }
+
+  function assertWithinLimits(usage, resources) {
+    const exhaustedResource = findExhaustedResource(usage, resources);
+    if (exhaustedResource) throw new QuotaExceededError(exhaustedResource);
+  }
+
+  function readUsage() {
+    return database.runQuery((connection) => selectUsage(connection, getUsageDate()));
+  }
+
+  /** Charges one use of each of `resources`, or rejects with QuotaExceededError and charges none. */
+  async function chargeUsage(transaction, resources) {
+    if (await isExempt(resources)) return;
+    const date = getUsageDate();
+    const usage = await selectUsage(transaction, date);
+    assertWithinLimits(usage, resources);
+    await saveUsage(transaction, date, incrementUsage(usage, resources));
+  }
+
+  /** Rejects like `chargeUsage`, without charging. Must be called outside a transaction. */
+  async function assertAvailable(resources) {
+    if (await isExempt(resources)) return;
+    assertWithinLimits(await readUsage(), resources);
+  }
+
+  async function getRemainingUsage() {
+    return getRemainingCounts(await readUsage());
+  }
+
+  return { chargeUsage, assertAvailable, getRemainingUsage, getUsageDate, getResetDelay };
 }
