@@ -3,6 +3,8 @@ module.exports = {
   rootDir: '..',
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.mjs'],
+  // `npm run test:release` runs these: they export the phone bundles, which takes minutes.
+  testPathIgnorePatterns: ['/test/release/'],
   transform: {},
   testTimeout: 30_000,
 };

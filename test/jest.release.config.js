@@ -1,0 +1,6 @@
+module.exports = {
+  ...require('./jest.node.config'),
+  roots: ['<rootDir>/test/release'],
+  testPathIgnorePatterns: [],
+  verbose: true,
+};
