@@ -1,13 +1,12 @@
 export const SYMBOLOGIES = ['qr', 'ean13', 'ean8', 'upc_a', 'upc_e'];
 
-// For photos, Android reports ML Kit's numeric formats and iOS reports AVFoundation's identifier.
+// For photos, Android reports ML Kit's numeric formats.
 const SYMBOLOGY_BY_NATIVE_TYPE = {
   256: 'qr',
   32: 'ean13',
   64: 'ean8',
   512: 'upc_a',
   1024: 'upc_e',
-  'org.iso.QRCode': 'qr',
 };
 
 /** Converts an expo-camera result to `{ symbology, payload }`, or null when it holds no supported code. */

@@ -1,13 +1,15 @@
 import { Timing } from '../constants/Timing';
 import { toScannedCode } from './scannedCode';
 
-function getDistanceFromReticle({ cornerPoints }, reticle) {
-  if (!reticle || !cornerPoints?.length) return 0;
-  const getMean = (axis) => cornerPoints.reduce((sum, point) => sum + point[axis], 0) / cornerPoints.length;
-  return Math.hypot(
-    getMean('x') - (reticle.x + reticle.width / 2),
-    getMean('y') - (reticle.y + reticle.height / 2),
-  );
+/** How far the centre of a code is from the centre of the reticle, where 1 is the reticle's edge. */
+function getRelativeDistance({ cornerPoints }, reticle) {
+  if (!reticle?.height || !cornerPoints?.length) return 0;
+
+  function getAxisDistance(axis, size) {
+    const center = cornerPoints.reduce((sum, point) => sum + point[axis], 0) / cornerPoints.length;
+    return Math.abs(center - reticle[axis] - size / 2) / (size / 2);
+  }
+  return Math.max(getAxisDistance('x', reticle.width), getAxisDistance('y', reticle.height));
 }
 
 /** Reduces the camera's repeating events to one `{ symbology, payload }` per sighting. */
@@ -43,9 +45,15 @@ export function createSightingFilter() {
     const time = Date.now();
     if (!code || (code.symbology !== 'qr' && !confirmBarcode(code.payload, time))) return;
 
-    // The codes of one frame arrive as separate events.
-    candidates.push({ code, time, distance: getDistanceFromReticle(event, reticle) });
-    selectionTimer ??= setTimeout(selectNearestCandidate, Timing.frameBatchMs);
+    // Phones report one code a frame, so the code that the user aims at may arrive after its neighbour.
+    const distance = getRelativeDistance(event, reticle);
+    candidates.push({ code, time, distance });
+    if (distance <= 1) {
+      clearTimeout(selectionTimer);
+      selectionTimer = setTimeout(selectNearestCandidate, 0);
+    } else {
+      selectionTimer ??= setTimeout(selectNearestCandidate, Timing.outsideReticleDelayMs);
+    }
   }
 
   // Time with the camera stopped is no gap: a code still in view after Verdict closes is the same sighting.
