@@ -1,0 +1,3 @@
+import ProductScreen from '../../screens/ProductScreen';
+
+export default ProductScreen;
