@@ -1,11 +1,15 @@
 export const INSURERS =
-  'medicare,medicaid,tricare,aetna,cigna,humana,anthem,kaiser,bcbs,blue cross,blue shield,uhc,united healthcare,bupa,ohip';
+  'medicare,medicaid,medi cal,tricare,aetna,cigna,humana,anthem,kaiser,bcbs,blue cross,blue shield,uhc,united healthcare,bupa,ohip';
+
+const PAYER_WORDS = `ppo|hmo|epo|payer|${INSURERS.replace(/,/g, '|')}`;
 
 const HEALTH_WORD = new RegExp(
-  'health|medic|patient|hospital|clinic|pharmac|dental|copay|diagnos|allerg|specimen|encounter|' +
-    `\\b(?:rx|(?:ppo|hmo|epo|payer|ward|lab|nhs|mrn|dob|${INSURERS.replace(/,/g, '|')})\\b)`,
+  'health|medic|patient|hospital|clinic|pharmac|dental|copay|diagnos|allerg|specimen|encounter|wristband|' +
+    `\\b(?:rx|(?:ward|lab|nhs|mrn|dob|${PAYER_WORDS})\\b)`,
   'i',
 );
+
+const PAYER_WORD = new RegExp(`\\b(?:insur|(?:${PAYER_WORDS})\\b)`, 'i');
 
 const OTHER_TRADE_WORD =
   /\b(?:gym|fitness|library|newsletter|magazine|loyalty|rewards?|points|club|museum|flyer|airlines?|hotel|ticket|car|auto|motor|vehicle|home|renters|property|pet|travel|privacy|warranty)\b/i;
@@ -14,6 +18,8 @@ const LINK_PREFIX = /(?:\/\/|www\.|\.[a-z]{2,6}\/)/i;
 const MAX_LINK_LOOKBEHIND = 2000;
 
 export const hasHealthWord = (text) => HEALTH_WORD.test(text);
+
+export const hasPayerWord = (text) => PAYER_WORD.test(text);
 
 /** Whether `text` names a trade other than health care that also has members, subscribers or policies. */
 export const hasOtherTradeWord = (text) => OTHER_TRADE_WORD.test(text);

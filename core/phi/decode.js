@@ -6,6 +6,8 @@ const COMMON_ESCAPES = [
   `%(?:25){0,2}(?:[cd][\\da-f]|e[\\da-f]${CONTINUATION_BYTE})${CONTINUATION_BYTE}`,
   // JSON, vCard and Wi-Fi escapes.
   '\\\\(?:u[\\da-f]{4}|[nrt/,;:"])',
+  // Numeric character references of HTML and XML.
+  '&#(?:\\d{2,4}|x[\\da-f]{2,4});',
   // A form-encoded space, then typographic, invisible and full-width characters.
   '[+\\u00a0\\u00ad\\u2000-\\u2019\\u202a-\\u202f\\u2060-\\u2069\\u2212\\u3000\\ufeff-\\uff5e]',
 ].join('|');
@@ -27,6 +29,7 @@ function selectEscapePattern(text) {
 function decodeEscape(escape) {
   if (escape.length === 1) return escape;
   if (escape.includes('\n')) return '';
+  if (escape[0] === '&') return String.fromCharCode(Number(`0${escape.slice(2, -1)}`));
   if (escape[0] === '\\') {
     if (escape.length > 2) return String.fromCharCode(parseInt(escape.slice(2), 16));
     return CONTROL_BY_LETTER.get(escape[1].toLowerCase()) ?? escape[1];

@@ -8,7 +8,7 @@ const MASK = '••••••';
 
 // Every identifier and date has four digits or an escape; only names and health records can have neither.
 const FOUR_DIGITS = /^(?:[^\d\uff10-\uff19]*[\d\uff10-\uff19]){4}/;
-const DIGITLESS_MARKERS = ['patient', 'name', 'resourcetype', 'fhir', 'shlink', 'hc1:', '|', '%'];
+const DIGITLESS_MARKERS = ['patient', 'pt:', 'name', 'resourcetype', 'fhir', 'shlink', 'hc1:', '|', '%'];
 
 // Within a payload a short run of equal digits is chance; a derived string may be a truncated excerpt.
 const REPEATED_DIGIT_COUNT = 6;

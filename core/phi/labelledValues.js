@@ -1,21 +1,23 @@
 import { isInsideLink } from './context.js';
-import { LABEL_RULES } from './labels.js';
+import { ID_WORDS, LABEL_RULES } from './labels.js';
+import { LETTERS } from './names.js';
 import { findRanges, matchAt } from './ranges.js';
+import { isLongPast } from './values.js';
 
 // Splits camelCase too: "patientDOB" is "patient" and "DOB".
 const WORD = /[A-Z]?[a-z]+|[A-Z]+(?![a-z])|#/g;
 const WORD_JOINER = /^[ ._/'-]{0,2}$/;
 
-const PUNCTUATION = `[\\s:=#"'()[\\]{>|^,./_-]{0,24}`;
+// "&" ends an empty query parameter, and "•" is a value that is already masked.
+const PUNCTUATION = `[^\\d${LETTERS}&•]{0,24}`;
 const FILLER_WORD =
-  '(?:number|num|no|nr|identifier|id|code|value|is|was|of|for|on|the|this|file|patient|tin|mm|dd|yyyy|yy)(?![a-z])';
+  '(?:number|num|no|nr|identifier|id|code|value|is|was|of|for|on|the|this|file|patient|tin|sex|age|mm|dd|yyyy|yy)(?![a-z])';
 const VALUE_GAP = new RegExp(`(?:${PUNCTUATION}${FILLER_WORD}){0,5}${PUNCTUATION}`, 'iy');
 const ASSIGNMENT_GAP = /["']? {0,3}[:=>][ \t]{0,24}\[?["']?(?![\s_])/y;
 
 // Further from its label, only a date long past is a birth date: "DOB permit issued 06/15/2026" is none.
 const NEARBY_GAP =
-  /[^\d\n•]{1,40}?(?=\d|\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z.]{0,6} \d)/iy;
-const PAST_YEAR = /\b(?:19\d\d|20[01]\d)\b/;
+  /(?:(?!before|after)[^\d\n•]){1,40}?(?=\d|\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z.]{0,6} \d)/iy;
 
 const POSTFIX_LABEL_END = /[)\]]|[.\s]{0,3}$/y;
 const VALUE_BEFORE_LABEL = /(?:[A-Za-z]{3,9} \d\d?, |\d\d? [A-Za-z]{3,9} )?[\w./-]+(?= ?[([]$| (?:[=-] )?$)/;
@@ -23,11 +25,17 @@ const MAX_POSTFIX_VALUE_LENGTH = 40;
 
 let labelIndex = null;
 
+function listLabels({ labels, idLabels }) {
+  const splitList = (list) => list?.split(/,\s*/) ?? [];
+  const withIdWords = splitList(idLabels).flatMap((label) => ID_WORDS.map((word) => `${label} ${word}`));
+  return [...splitList(labels), ...withIdWords];
+}
+
 /** Maps each label, without its spaces, to its rules, and each leading part of a label to an empty list. */
 function buildLabelIndex() {
   const index = new Map();
   for (const rule of LABEL_RULES) {
-    for (const label of rule.labels) {
+    for (const label of listLabels(rule)) {
       let key = '';
       for (const word of label.split(' ')) {
         key += word;
@@ -82,7 +90,7 @@ function findValueAfter(text, { rule, start, end }) {
 function findValueNearby(text, { rule, end }) {
   if (rule.syntax !== 'nearby') return null;
   const range = readRange(text, rule, end + matchAt(text, NEARBY_GAP, end).length);
-  return range && PAST_YEAR.test(text.slice(range.start, range.end)) ? range : null;
+  return range && isLongPast(text.slice(range.start, range.end)) ? range : null;
 }
 
 /** Finds the value in "09/27/1990 (DOB)". */

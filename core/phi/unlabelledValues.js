@@ -1,16 +1,23 @@
 import { hasHealthWord } from './context.js';
 import { FULL_NAME_SOURCE, isPlausibleName } from './names.js';
 import { findRanges } from './ranges.js';
-import { DATE_SOURCE } from './values.js';
+import { DATE_SOURCE, isLongPast } from './values.js';
 
 const SSN = /\d(?<![A-Za-z\d]\d|\d-\d)\d\d-\d\d-\d{4}(?![A-Za-z\d]|-\d)/g;
 
-// A Medicare Beneficiary Identifier never uses S, L, O, I, B or Z. Without dashes it could be any token of a link.
+// A Medicare Beneficiary Identifier never uses S, L, O, I, B or Z.
 const MBI_LETTER = '[AC-HJKMNP-RT-Y]';
 const MBI_PAIR = `${MBI_LETTER}(?:${MBI_LETTER}|\\d)\\d`;
-const MBI = new RegExp(`[1-9](?<![\\w-].)${MBI_PAIR}-${MBI_PAIR}-${MBI_LETTER}{2}\\d\\d(?![\\w-])`, 'g');
+const MBI = new RegExp(
+  `[1-9](?<![\\w-].)${MBI_PAIR}[ -]?${MBI_PAIR}[ -]?${MBI_LETTER}{2}\\d\\d(?![\\w-])`,
+  'g',
+);
 
 const PATIENT_PATH = /\/patients?\/([a-z]{0,3}\d{5,20}|[\da-f]{8}-[\da-f-]{27})(?![\w-])/gi;
+
+// Lot and drug numbers identify a product, and a nurse needs to read them.
+const LONG_NUMBER = /\b(?<!(?:lot|batch|ndc|exp)\W{1,3})[a-z]{0,3}\d{6,12}(?:[a-z]{1,2}|-\d+)?\b/gi;
+const ANY_DATE = new RegExp(`\\b${DATE_SOURCE}`, 'gi');
 
 const compileField = (source, flags) =>
   new RegExp(`(?:^|[|^;,\\t\\r\\n]) ?(${source})(?= ?(?:$|[|^;,\\t\\r\\n]))`, flags);
@@ -48,4 +55,12 @@ export function findRecordFields(text, hasOtherPhi) {
     hasOtherPhi ||
     (identifiers.length > 0 && names.length > 0 && (SEX_FIELD.test(text) || hasHealthWord(text)));
   return isPatientRecord ? [...dates, ...identifiers, ...names] : [];
+}
+
+/** Finds long numbers and dates long past, which identify the patient in a text that holds other PHI. */
+export function findIndirectIdentifiers(text) {
+  const dates = findRanges(text, ANY_DATE, 'dob').filter(({ start, end }) =>
+    isLongPast(text.slice(start, end)),
+  );
+  return dates.concat(findRanges(text, LONG_NUMBER, 'patient-id'));
 }
