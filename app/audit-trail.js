@@ -1,0 +1,3 @@
+import AuditTrailScreen from '../screens/AuditTrailScreen';
+
+export default AuditTrailScreen;

@@ -1,0 +1,3 @@
+import DeviceAuditScreen from '../screens/DeviceAuditScreen';
+
+export default DeviceAuditScreen;
