@@ -6,6 +6,7 @@ const ICON_BY_ACTION = new Map([
   ['scan.copied', 'copy-outline'],
   ['scan.shared', 'share-outline'],
   ['scan.deleted', 'trash-outline'],
+  ['browser.opened', 'globe-outline'],
   ['history.cleared', 'trash-outline'],
   ['history.purged', 'hourglass-outline'],
   ['session.unlocked', 'lock-open-outline'],

@@ -1,0 +1,3 @@
+export { auditDevice } from './deviceAudit.js';
+export { hasLockTimedOut } from './lockTimeout.js';
+export { RETENTION_DAY_OPTIONS, getRetentionCutoff, isShorterRetention } from './retention.js';

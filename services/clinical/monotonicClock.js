@@ -1,0 +1,4 @@
+export const monotonicClock = {
+  /** Milliseconds since an arbitrary start. Changing the phone's date does not affect it. */
+  getTime: () => performance.now(),
+};
