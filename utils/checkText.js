@@ -10,6 +10,7 @@ export function getCheckReason({ code, applies, reason, params }) {
   return escapeInvisibleCharacters(getText(`checks.${code}.reasons.${reason}`, params));
 }
 
-export function getSummaryText({ summary }) {
-  return escapeInvisibleCharacters(getText(`summaries.${summary.reason}`, summary.params));
+export function getSummaryText({ summary: { reason, params, finding } }) {
+  const values = finding ? { finding: getCheckReason({ ...finding, applies: true, params }) } : params;
+  return escapeInvisibleCharacters(getText(`summaries.${reason}`, values));
 }

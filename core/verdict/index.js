@@ -1,14 +1,73 @@
 import { CHECKS } from './checks/index.js';
-import { DANGEROUS_SCORE, SUSPICIOUS_SCORE, createPass } from './findings.js';
-import { parseLink } from './link.js';
+import { createPass } from './findings.js';
+import { judgeLinks } from './linkVerdicts.js';
+import { getOpenTarget } from './openTarget.js';
+import { identifyPayee } from './payee.js';
+import { createUnreadContent, readPayload } from './payloads/index.js';
+import { mergeFindings, scoreFindings } from './score.js';
+import { getStorablePayload } from './storablePayload.js';
+import { summarize } from './summary.js';
 
 export { isPrivateHost, isPublicHostName } from '../hosts/index.js';
-export { DANGEROUS_SCORE, SUSPICIOUS_SCORE, parseLink };
+export { DANGEROUS_SCORE, SUSPICIOUS_SCORE } from './findings.js';
+export { parseLink } from './link.js';
 
 /** The capacity of the largest QR code. */
 export const MAX_PAYLOAD_LENGTH = 7089;
 
-const POINTS_BY_STATUS = { pass: 0, warn: 8, fail: 20 };
+function readCertificate(certificateOf, host) {
+  try {
+    const certificate = certificateOf?.(host);
+    return typeof certificate?.valid === 'boolean' ? certificate : null;
+  } catch {
+    return null;
+  }
+}
+
+function toCheckResult(code, finding) {
+  const { status, reason, params, floor } = finding ?? createPass('notApplicable');
+  return { code, status, applies: Boolean(finding), reason, params, floor };
+}
+
+function toLinkResult({ link: { href, host, domain }, verdict, certificateHost, disguise }) {
+  return { href, host, domain, verdict, certificateHost, disguise };
+}
+
+function toPaymentResult({ payee, city, country, account, amount, currency }) {
+  return { payee, city, country, account, amount, currency };
+}
+
+function judgeContent(payload, content, { certificateOf, earlierPayees } = {}) {
+  const payee = identifyPayee(content, earlierPayees ?? []);
+  const payloadFindings = {};
+  for (const check of CHECKS)
+    payloadFindings[check.code] = check.inspectPayload?.(content, { payee }) ?? null;
+
+  const getCertificate = (host) => readCertificate(certificateOf, host);
+  const { hosts, worstFindings, judgedLinks } = judgeLinks(content, payloadFindings, getCertificate);
+  const findings = mergeFindings(payloadFindings, worstFindings);
+  const { verdict, riskScore } = scoreFindings(findings);
+  const checks = CHECKS.map(({ code }) => toCheckResult(code, findings[code]));
+
+  return {
+    payloadType: content.payloadType,
+    kind: content.kind,
+    variant: content.variant,
+    verdict,
+    riskScore,
+    title: content.title,
+    summary: summarize(content, checks, verdict),
+    checks,
+    hosts,
+    links: judgedLinks.map(toLinkResult),
+    fields: content.fields,
+    payment: content.payment && toPaymentResult(content.payment),
+    payee,
+    openTarget: getOpenTarget({ content, findings, verdict, judgedLinks }),
+    productBarcode: content.productBarcode,
+    storablePayload: getStorablePayload(payload, content),
+  };
+}
 
 /**
  * Runs the 14 checks on `payload`. Synchronous and pure; never throws.
@@ -21,7 +80,8 @@ const POINTS_BY_STATUS = { pass: 0, warn: 8, fail: 20 };
  * - `payloadType`, `verdict`, `riskScore`.
  * - `kind`: the finer type, a key under `payloads.kinds` in locales/. `variant`: "Pix", "UPI" or null.
  * - `title`: the domain, network name, payee or contact, never truncated; '' when the kind has none.
- * - `summary`: `{ reason, params }`, where `reason` is a key under `summaries`.
+ * - `summary`: `{ reason, params }`, where `reason` is a key under `summaries`. With `finding`, which is
+ *   a check's `{ code, reason }`, the sentence quotes that reason.
  * - `checks`: 14 of `{ code, status, applies, reason, params }`.
  * - `hosts`: the ASCII host names whose certificates it wants, 5 at most.
  * - `links`: the link that Open would open (a link payload's own, else the worst), then the rest, worst first.
@@ -36,52 +96,13 @@ const POINTS_BY_STATUS = { pass: 0, warn: 8, fail: 20 };
  * - `productBarcode`: the product number in a GS1 Digital Link, or null.
  * - `storablePayload`: `payload` without the secrets that must not be saved. It gets the same verdict.
  */
-export function judge(payload, { certificateOf = () => null } = {}) {
-  const link = parseLink(payload.trim());
-  const certificate = link && certificateOf(link.host);
-  const findings = {};
-  for (const check of CHECKS) {
-    findings[check.code] =
-      check.inspectPayload?.({ text: payload }) ??
-      (link && check.inspectLink?.(link, { certificate, findings }));
+export function judge(payload, options) {
+  if (typeof payload !== 'string') return judgeContent('', createUnreadContent('unreadable'));
+  if (payload.length > MAX_PAYLOAD_LENGTH) return judgeContent(payload, createUnreadContent('tooLong'));
+  try {
+    return judgeContent(payload, readPayload(payload), options ?? {});
+  } catch {
+    // A fault in a parser must neither crash the scan nor pass the code.
+    return judgeContent(payload, createUnreadContent('unreadable'));
   }
-  const checks = CHECKS.map(({ code }) => ({
-    code,
-    applies: Boolean(findings[code]),
-    ...(findings[code] ?? createPass('notApplicable')),
-  }));
-  const points = checks.reduce((sum, check) => sum + POINTS_BY_STATUS[check.status], 0);
-  const riskScore = Math.min(100, Math.max(points, ...checks.map((check) => check.floor)));
-  let verdict = riskScore >= SUSPICIOUS_SCORE ? 'suspicious' : 'safe';
-  if (riskScore >= DANGEROUS_SCORE) verdict = 'dangerous';
-
-  return {
-    payloadType: link ? 'url' : 'text',
-    kind: link ? 'url' : 'text',
-    variant: null,
-    verdict,
-    riskScore,
-    title: link?.domain ?? '',
-    summary: { reason: verdict, params: {} },
-    checks,
-    hosts: link ? [link.host] : [],
-    links: link
-      ? [
-          {
-            href: link.href,
-            host: link.host,
-            domain: link.domain,
-            verdict,
-            certificateHost: link.host,
-            disguise: findings.lookalike?.disguise ?? findings.homoglyph?.disguise ?? null,
-          },
-        ]
-      : [],
-    fields: [],
-    payment: null,
-    payee: null,
-    openTarget: link && verdict !== 'dangerous' ? { url: link.href, app: 'browser' } : null,
-    productBarcode: null,
-    storablePayload: payload,
-  };
 }

@@ -28,3 +28,10 @@ export function parseLink(text, baseUrl) {
     isIp: Boolean(isIp),
   };
 }
+
+/** Like parseLink, but takes an address without a scheme as https, and sets `isSchemeAssumed` on it. */
+export function parseWrittenLink(text) {
+  if (/^https?:/i.test(text)) return parseLink(text);
+  const link = parseLink(`https://${text}`);
+  return link && { ...link, isSchemeAssumed: true };
+}

@@ -1,6 +1,11 @@
-import { createFailure } from '../findings.js';
+import { DANGEROUS_SCORE, createFailure, createPass } from '../findings.js';
+import { hasBadChecksum } from '../payloads/payments/payment.js';
 
 export const emvCrcCheck = {
   code: 'emv-crc',
-  inspectPayload: ({ text }) => (text.startsWith('00020') ? createFailure('unread') : null),
+  inspectPayload(content) {
+    const { checksum } = content;
+    if (!checksum) return null;
+    return hasBadChecksum(content) ? createFailure(checksum, {}, DANGEROUS_SCORE) : createPass(checksum);
+  },
 };

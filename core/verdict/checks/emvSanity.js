@@ -1,6 +1,11 @@
-import { createFailure } from '../findings.js';
+import { SUSPICIOUS_SCORE, createFailure, createPass, createWarning } from '../findings.js';
 
 export const emvSanityCheck = {
   code: 'emv-sanity',
-  inspectPayload: ({ text }) => (text.startsWith('00020') ? createFailure('unread') : null),
+  inspectPayload({ payment }, { payee }) {
+    if (!payment) return null;
+    if (payment.defect) return createFailure(payment.defect);
+    if (payee?.changedFrom) return createWarning('changedPayee', {}, SUSPICIOUS_SCORE);
+    return createPass(payment.amount ? 'complete' : 'openAmount');
+  },
 };

@@ -14,8 +14,8 @@ import { tldCheck } from './tld.js';
 import { trustCheck } from './trust.js';
 
 /**
- * The 14 checks, in order. A check has `inspectPayload(content, options)`, or
- * `inspectLink(link, { certificate, findings })`, or both. `findings` holds, by code, what the
+ * The 14 checks, in order. A check has `inspectPayload(content, { payee })`, or
+ * `inspectLink(link, { certificate, skipReason, findings })`, or both. `findings` holds, by code, what the
  * earlier checks found on the same link. Each returns a finding, or null when it does not apply.
  */
 export const CHECKS = [

@@ -1,0 +1,34 @@
+import { DANGEROUS_SCORE, SUSPICIOUS_SCORE } from './findings.js';
+
+const MAX_SCORE = 100;
+const POINTS_BY_STATUS = { pass: 0, warn: 8, fail: 20 };
+
+// In this module `findings` maps each check's code to its finding, or to null when it does not apply.
+
+/** A sort comparator that puts the worse finding first. */
+export function compareFindings(first, second) {
+  return second.floor - first.floor || POINTS_BY_STATUS[second.status] - POINTS_BY_STATUS[first.status];
+}
+
+/** The worse finding of each check. A tie keeps the one in `findings`. */
+export function mergeFindings(findings, otherFindings) {
+  const mergedFindings = { ...findings };
+  for (const [code, other] of Object.entries(otherFindings)) {
+    if (other && (!findings[code] || compareFindings(other, findings[code]) < 0))
+      mergedFindings[code] = other;
+  }
+  return mergedFindings;
+}
+
+/** Returns `points`, the plain sum; `riskScore`, that sum lifted to the highest floor; and its `verdict`. */
+export function scoreFindings(findings) {
+  const presentFindings = Object.values(findings).filter(Boolean);
+  const points = presentFindings.reduce((sum, { status }) => sum + POINTS_BY_STATUS[status], 0);
+  const floors = presentFindings.map(({ floor }) => floor);
+  if (findings.lookalike?.status === 'fail' && findings.trust?.status === 'fail')
+    floors.push(DANGEROUS_SCORE);
+
+  const riskScore = Math.min(MAX_SCORE, Math.max(points, ...floors));
+  if (riskScore >= DANGEROUS_SCORE) return { points, riskScore, verdict: 'dangerous' };
+  return { points, riskScore, verdict: riskScore >= SUSPICIOUS_SCORE ? 'suspicious' : 'safe' };
+}
