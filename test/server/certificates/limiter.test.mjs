@@ -1,0 +1,94 @@
+import { jest } from '@jest/globals';
+
+import { createLookupLimiter } from '../../../server/certificates/limiter.js';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** Starts a lookup that takes `durationMs`, or never ends. The returned record is updated as it runs. */
+function startLookup(runLookup, durationMs) {
+  const record = { state: 'queued' };
+  const result = runLookup((signal) => {
+    Object.assign(record, { state: 'running', signal });
+    return new Promise((resolve) => durationMs && setTimeout(resolve, durationMs));
+  });
+  result.then(
+    () => (record.state = 'completed'),
+    (error) => (record.state = error.code),
+  );
+  return record;
+}
+
+function startLookups(runLookup, count, durationMs) {
+  return Array.from({ length: count }, () => startLookup(runLookup, durationMs));
+}
+
+const getStates = (lookups) => lookups.map(({ state }) => state);
+
+test('a lookup is aborted after 5 s', async () => {
+  const lookup = startLookup(createLookupLimiter(2));
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(lookup.state).toBe('timeout');
+  expect(lookup.signal.aborted).toBe(true);
+});
+
+test('a slow lookup completes when nothing is queued', async () => {
+  const lookup = startLookup(createLookupLimiter(1), 4900);
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(lookup.state).toBe('completed');
+});
+
+test('lookups beyond the concurrency wait for a slot', async () => {
+  const lookups = startLookups(createLookupLimiter(2), 5, 100);
+
+  await jest.advanceTimersByTimeAsync(150);
+
+  expect(getStates(lookups)).toEqual(['completed', 'completed', 'running', 'running', 'queued']);
+});
+
+test('a lookup is refused at once when the queue is full', async () => {
+  const lookups = startLookups(createLookupLimiter(1), 4);
+
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getStates(lookups)).toEqual(['running', 'queued', 'queued', 'server_busy']);
+});
+
+test('a queued lookup preempts one lookup after that has stalled for 1 s', async () => {
+  const runLookup = createLookupLimiter(2);
+  const lookups = [...startLookups(runLookup, 2), startLookup(runLookup, 100)];
+
+  await jest.advanceTimersByTimeAsync(1100);
+
+  expect(getStates(lookups)).toEqual(['server_busy', 'running', 'completed']);
+});
+
+test('a new lookup preempts the oldest stalled lookup at once', async () => {
+  const runLookup = createLookupLimiter(2);
+  const stalledLookups = startLookups(runLookup, 2);
+  await jest.advanceTimersByTimeAsync(2000);
+
+  const newLookup = startLookup(runLookup, 100);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(getStates([...stalledLookups, newLookup])).toEqual(['server_busy', 'running', 'completed']);
+});
+
+test('time in the queue counts toward the timeout', async () => {
+  const lookups = startLookups(createLookupLimiter(1), 3);
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(getStates(lookups)).toEqual(['server_busy', 'server_busy', 'timeout']);
+});
+
+test('a failed lookup frees its slot', async () => {
+  const runLookup = createLookupLimiter(1);
+
+  await expect(runLookup(() => Promise.reject(new Error('Reset')))).rejects.toThrow('Reset');
+  await expect(runLookup(async () => 'certificate')).resolves.toBe('certificate');
+});
