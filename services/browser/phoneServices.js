@@ -1,3 +1,8 @@
+import { fetch } from 'expo/fetch';
+
+import { SandboxWebView } from './SandboxWebView';
+
 export function createBrowserPhoneServices() {
-  return {};
+  // Unlike a browser's fetch, expo/fetch returns the real 3xx response for `redirect: 'manual'`.
+  return { fetchHop: fetch, PageView: SandboxWebView };
 }

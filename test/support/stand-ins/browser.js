@@ -1,3 +1,6 @@
 export function createBrowserStandIns() {
-  return {};
+  return {
+    fetchHop: jest.fn(() => Promise.reject(new TypeError('Network request failed'))),
+    PageView: () => null,
+  };
 }

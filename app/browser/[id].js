@@ -1,0 +1,3 @@
+import SafeBrowserScreen from '../../screens/SafeBrowserScreen';
+
+export default SafeBrowserScreen;

@@ -1,0 +1,2 @@
+export { decodeHtml } from './decodeText.js';
+export { createPageReader } from './pageReader.js';
