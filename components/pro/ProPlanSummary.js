@@ -8,7 +8,7 @@ function getStatusText({ expiresAt, inTrial, isProvisional, remainingDayCount, w
   if (!inTrial) return getText(willRenew ? 'pro.settings.renews' : 'pro.settings.ends', { date });
 
   const trialText = getText('pro.settings.trial', { count: remainingDayCount });
-  return `${trialText} ${getText(willRenew ? 'pro.settings.firstCharge' : 'pro.settings.ends', { date })}`;
+  return `${trialText}\n${getText(willRenew ? 'pro.settings.firstCharge' : 'pro.settings.ends', { date })}`;
 }
 
 export function ProPlanSummary({ entitlement }) {

@@ -3,7 +3,7 @@ import { Router } from 'express';
 
 import { PRODUCTS, hasActiveSubscription } from './storeAccount.mjs';
 
-const INTRODUCTORY_OFFER = { isFreeTrial: true, periodValue: 1, periodUnit: 'W' };
+const INTRODUCTORY_OFFER = { isFreeTrial: true, period: 'P1W' };
 
 /** The routes that dev/stand-ins/storeKit.js calls. Replies have the shapes of the native module. */
 export function createStoreKitRouter({ store, signer }) {

@@ -1,7 +1,7 @@
 import { PLAN_IDS, findAppStorePlanId, getAppStoreProductId } from '@wary/core/subscription';
 
 import { StoreUnavailableError } from './Billing';
-import { createTrialDuration } from './trialDuration';
+import { parseTrialDuration } from './trialDuration';
 
 const UNAVAILABLE_CODES = new Set(['ERR_NETWORK', 'ERR_PURCHASE_NOT_ALLOWED', 'ERR_PRODUCT_UNAVAILABLE']);
 
@@ -11,7 +11,7 @@ function toPlan({ id, displayPrice, introductoryOffer: offer, isEligibleForIntro
   return {
     id: findAppStorePlanId(id),
     price: displayPrice,
-    trialDuration: hasTrial ? createTrialDuration(offer.periodValue, offer.periodUnit) : null,
+    trialDuration: hasTrial ? parseTrialDuration(offer.period) : null,
   };
 }
 

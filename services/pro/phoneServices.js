@@ -1,3 +1,14 @@
+import { Platform } from 'react-native';
+
+import { getBillingModule } from '../../modules/wary-billing';
+import { externalApps } from '../device/externalApps';
+import { createAppStoreBilling } from './appStoreBilling';
+import { createPlayBilling } from './playBilling';
+
 export function createProPhoneServices() {
-  return {};
+  const nativeModule = getBillingModule();
+  const isIos = Platform.OS === 'ios';
+  return {
+    billing: isIos ? createAppStoreBilling(nativeModule) : createPlayBilling(nativeModule, externalApps),
+  };
 }

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { StoreUnavailableError } from './Billing';
 import { createEntitlementCache } from './entitlementCache';
 
-const EXPIRY_CHECK_INTERVAL_MS = 60_000;
+const CHECK_INTERVAL_MS = 60_000;
 
 /** Keeps the entitlement in step with the phone's store and the server. */
 export function createSubscription({
@@ -19,7 +19,7 @@ export function createSubscription({
   // One synchronization at a time, so that a late reply never overwrites a newer one.
   const runExclusively = pLimit(1);
   let queuedRefresh = null;
-  let needsVerification = false;
+  let hasVerificationFailed = false;
 
   async function verifyPurchase(purchase, isActiveInStore) {
     const reply = await entitlementApi.verifyReceipt(purchase).catch(() => null);
@@ -28,7 +28,7 @@ export function createSubscription({
         ? applyVerification(record, reply, isActiveInStore)
         : applyVerificationFailure(record, isActiveInStore),
     );
-    needsVerification = reply === null;
+    hasVerificationFailed = reply === null;
   }
 
   /** Saves the receipt first and acknowledges it whatever the server does, so that no payment is lost. */
@@ -81,17 +81,16 @@ export function createSubscription({
     }
   }
 
-  async function checkExpiry() {
-    await getEntitlement();
-    if (needsVerification) await refreshEntitlement();
+  function checkEntitlement() {
+    return hasVerificationFailed ? refreshEntitlement() : getEntitlement();
   }
 
   /** Refreshes now, on resume, on reconnect, on a store update and at expiry. Returns a stop function. */
   function startMonitoring() {
-    const timer = setInterval(checkExpiry, EXPIRY_CHECK_INTERVAL_MS);
+    const timer = setInterval(checkEntitlement, CHECK_INTERVAL_MS);
     const unsubscribeFunctions = [
       // An entitlement that has just expired has usually been renewed.
-      store.subscribe(({ isPro }, previous) => (needsVerification ||= previous.isPro && !isPro)),
+      store.subscribe(({ isPro }, previous) => previous.isPro && !isPro && refreshEntitlement()),
       // The time is saved on leaving the app, which precedes any change to the phone's clock.
       appLifecycle.addStateListener((state) => (state === 'active' ? refreshEntitlement() : updateRecord())),
       network.addReconnectListener(refreshEntitlement),

@@ -1,10 +1,8 @@
-const DURATION_UNITS = new Map([
-  ['D', 'days'],
-  ['M', 'months'],
-  ['Y', 'years'],
-]);
+const PERIOD_PATTERN = /^P(?:(\d+)Y)?(?:(\d+)M)?(?:(\d+)W)?(?:(\d+)D)?/;
 
-/** Returns a date-fns Duration. `unit` is an ISO 8601 designator. Both stores sell 7 days as one week. */
-export function createTrialDuration(unitCount, unit) {
-  return unit === 'W' ? { days: unitCount * 7 } : { [DURATION_UNITS.get(unit)]: unitCount };
+/** Converts an ISO 8601 period to a date-fns Duration. Weeks become days: both stores sell 7 days as P1W. */
+export function parseTrialDuration(period) {
+  const [, ...digitGroups] = PERIOD_PATTERN.exec(period);
+  const [years, months, weeks, days] = digitGroups.map((digits) => Number(digits ?? 0));
+  return { years, months, days: weeks * 7 + days };
 }

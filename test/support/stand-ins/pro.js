@@ -10,7 +10,7 @@ export const PRO_ENTITLEMENT = {
 
 export const SAMPLE_PURCHASE = { id: '1001', platform: 'ios', receipt: 'sample-receipt' };
 
-export const SAMPLE_PLANS = [
+const SAMPLE_PLANS = [
   { id: 'yearly', price: '$29.99', trialDuration: { days: 7 } },
   { id: 'monthly', price: '$3.99', trialDuration: { days: 7 } },
 ];
