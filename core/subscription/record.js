@@ -1,7 +1,7 @@
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** How long Pro holds when the phone's store reports a subscription that the server cannot verify. */
-export const PROVISIONAL_PRO_MS = 3 * DAY_MS;
+const PROVISIONAL_PRO_MS = 3 * DAY_MS;
 
 export const FREE_ENTITLEMENT = {
   isPro: false,

@@ -4,6 +4,7 @@ import { SignJWT } from 'jose';
 
 import { createAppleSignatureVerifier } from './appleSignatures.js';
 import { createEntitlement } from './entitlement.js';
+import { assertSuccessfulResponse, createMissingCredentialsError } from './storeErrors.js';
 
 const REQUIRED_SETTINGS = ['APPLE_APP_ID', 'APPLE_ISSUER_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'];
 
@@ -58,7 +59,7 @@ export function createAppStoreVerifier({ settings, appStore = APP_STORE }) {
     const headers = { Authorization: `Bearer ${await createBearerToken()}` };
     const response = await fetch(url, { headers, signal });
     // Apple signed this transaction, so even a 404 does not show that the user has not paid.
-    if (!response.ok) throw new Error(`App Store Server API replied with HTTP status ${response.status}`);
+    assertSuccessfulResponse(response);
 
     const { data: groups } = await response.json();
     const item = groups
@@ -73,8 +74,7 @@ export function createAppStoreVerifier({ settings, appStore = APP_STORE }) {
   }
 
   return async function verifyReceipt(signedTransaction, { time, signal }) {
-    const missingSettings = REQUIRED_SETTINGS.filter((name) => !settings[name]);
-    if (missingSettings.length > 0) throw new Error(`Missing settings: ${missingSettings.join(', ')}`);
+    if (REQUIRED_SETTINGS.some((name) => !settings[name])) throw createMissingCredentialsError();
 
     const transaction = await verifyTransaction(signedTransaction).catch(() => null);
     if (!transaction || !findAppStorePlanId(transaction.productId)) return FREE_ENTITLEMENT;

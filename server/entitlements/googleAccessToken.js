@@ -1,6 +1,8 @@
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 
+import { assertSuccessfulResponse, createRejectedCredentialsError } from './storeErrors.js';
+
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const GRANT_TYPE = 'urn:ietf:params:oauth:grant-type:jwt-bearer';
 const EXPIRY_MARGIN_MS = 60_000;
@@ -21,7 +23,9 @@ export function createAccessTokenSource({ serviceAccount, tokenUrl }) {
       .sign(serviceAccount.privateKey);
     const body = new URLSearchParams({ grant_type: GRANT_TYPE, assertion });
     const response = await fetch(tokenUrl, { method: 'POST', body, signal });
-    if (!response.ok) throw new Error(`Google token endpoint replied with HTTP status ${response.status}`);
+    // OAuth reports an invalid grant with status 400.
+    if (response.status === 400) throw createRejectedCredentialsError();
+    assertSuccessfulResponse(response);
 
     const token = tokenSchema.parse(await response.json());
     return { value: token.access_token, expiryTime: time + token.expires_in * 1000 - EXPIRY_MARGIN_MS };

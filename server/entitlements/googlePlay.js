@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { createEntitlement } from './entitlement.js';
 import { createAccessTokenSource } from './googleAccessToken.js';
+import { assertSuccessfulResponse, createMissingCredentialsError } from './storeErrors.js';
 
 const GOOGLE_PLAY = {
   tokenUrl: 'https://oauth2.googleapis.com/token',
@@ -64,14 +65,13 @@ export function createGooglePlayVerifier({ settings, googlePlay = GOOGLE_PLAY })
   const getAccessToken = createAccessTokenSource({ serviceAccount, tokenUrl: googlePlay.tokenUrl });
 
   return async function verifyReceipt(purchaseToken, { time, signal }) {
-    if (!serviceAccount) throw new Error('Missing settings: GOOGLE_SERVICE_ACCOUNT_KEY');
+    if (!serviceAccount) throw createMissingCredentialsError();
 
     const url = `${googlePlay.apiUrl}${TOKENS_PATH}/${encodeURIComponent(purchaseToken)}`;
     const headers = { Authorization: `Bearer ${await getAccessToken({ time, signal })}` };
     const response = await fetch(url, { headers, signal });
     if (await isInvalidTokenResponse(response)) return FREE_ENTITLEMENT;
-    if (!response.ok)
-      throw new Error(`Google Play Developer API replied with HTTP status ${response.status}`);
+    assertSuccessfulResponse(response);
     return toEntitlement(subscriptionSchema.parse(await response.json()), time);
   };
 }

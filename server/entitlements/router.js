@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { createAppStoreVerifier } from './appStore.js';
 import { createGooglePlayVerifier } from './googlePlay.js';
+import { createStoreOutageError } from './storeErrors.js';
 
 // Shorter than the app's own timeout, so that the app receives the 503.
 const STORE_TIMEOUT_MS = 8000;
@@ -37,7 +38,7 @@ export function createEntitlementRouter({ storeTimeoutMs = STORE_TIMEOUT_MS, ...
       });
       response.json({ ...entitlement, verifiedAt: new Date(time).toISOString() });
     } catch (error) {
-      throw createError(503, `Receipt verification failed: ${error.message}`, { code: 'store_unavailable' });
+      throw createError.isHttpError(error) ? error : createStoreOutageError();
     }
   });
 }

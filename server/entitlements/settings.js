@@ -1,23 +1,17 @@
 import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
-/** An optional setting. An empty value, as an env file template leaves it, counts as unset. */
-function createOptionalSetting(schema) {
-  return z.preprocess((value) => value?.trim() || undefined, schema.optional());
-}
-
-/** A secret that `parseText` converts. A failure reports `message`, never the value. */
+/** An optional secret that `parseText` converts. A failure reports `message`, never the value. */
 function createSecretSetting(parseText, message) {
-  return createOptionalSetting(
-    z.string().transform((text, context) => {
-      try {
-        return parseText(text);
-      } catch {
-        context.addIssue({ code: 'custom', message });
-        return z.NEVER;
-      }
-    }),
-  );
+  function parseSecret(text, context) {
+    try {
+      return parseText(text);
+    } catch {
+      context.addIssue({ code: 'custom', message });
+      return z.NEVER;
+    }
+  }
+  return z.string().transform(parseSecret).optional();
 }
 
 function parsePrivateKey(pem, keyType) {
@@ -33,9 +27,9 @@ function parseServiceAccountKey(json) {
 }
 
 export const entitlementSettingsShape = {
-  APPLE_APP_ID: createOptionalSetting(z.coerce.number().int().positive()),
-  APPLE_ISSUER_ID: createOptionalSetting(z.string()),
-  APPLE_KEY_ID: createOptionalSetting(z.string()),
+  APPLE_APP_ID: z.coerce.number().int().positive().optional(),
+  APPLE_ISSUER_ID: z.string().trim().optional(),
+  APPLE_KEY_ID: z.string().trim().optional(),
   APPLE_PRIVATE_KEY: createSecretSetting(
     (pem) => parsePrivateKey(pem, 'ec'),
     'Expected the contents of an In-App Purchase key file (.p8)',
