@@ -1,62 +1,78 @@
 import createError from 'http-errors';
 import { once } from 'node:events';
-import pLimit from 'p-limit';
 
-// One second below the app's timeout, which leaves time for the round trip.
-const LOOKUP_TIMEOUT_MS = 5000;
+// Two seconds below the app's timeout, which leaves time for a round trip over a poor mobile connection.
+const LOOKUP_TIMEOUT_MS = 4000;
 const STALL_THRESHOLD_MS = 1000;
-// Each slot is freed within STALL_THRESHOLD_MS on demand, so this bounds the wait in the queue to 2 s.
-const QUEUED_LOOKUPS_PER_SLOT = 2;
+const QUEUED_JOBS_PER_SLOT = 8;
 
 async function rejectOnAbort(signal) {
-  if (!signal.aborted) await once(signal, 'abort');
+  await once(signal, 'abort');
   throw signal.reason;
+}
+
+function abortJob(job, status, code) {
+  job.controller.abort(createError(status, { code }));
 }
 
 /**
  * Returns `runLookup(lookup)`, which calls `lookup(signal)` under a timeout, `concurrency` at a time.
- * A stalled lookup yields its slot to a queued one, so silent hosts cannot starve healthy ones.
+ * So that silent hosts cannot starve healthy ones, a stalled job yields its slot to a queued one, and the
+ * queue is last in, first out.
  */
 export function createLookupLimiter(concurrency) {
-  const runInSlot = pLimit(concurrency);
-  const stalledControllers = new Set();
+  const runningJobs = new Set();
+  const stalledJobs = new Set();
+  let queuedJobs = [];
 
-  function preemptOldestStalledLookup() {
-    const [controller] = stalledControllers;
-    stalledControllers.delete(controller);
-    controller?.abort(createError(503, { code: 'server_busy' }));
+  function startNewestJob() {
+    if (runningJobs.size >= concurrency || queuedJobs.length === 0) return;
+    const job = queuedJobs.pop();
+    runningJobs.add(job);
+    job.stallTimer = setTimeout(markStalled, STALL_THRESHOLD_MS, job);
+    job.onSlotAcquired();
   }
 
-  async function runPreemptibly(lookup, controller) {
-    const stallTimer = setTimeout(() => {
-      stalledControllers.add(controller);
-      if (runInSlot.pendingCount > 0) preemptOldestStalledLookup();
-    }, STALL_THRESHOLD_MS);
+  function preemptOldestStalledJob() {
+    const [job] = stalledJobs;
+    if (!job || queuedJobs.length === 0) return;
+    abortJob(job, 503, 'server_busy');
+    removeJob(job);
+  }
 
-    try {
-      return await Promise.race([rejectOnAbort(controller.signal), lookup(controller.signal)]);
-    } finally {
-      clearTimeout(stallTimer);
-      stalledControllers.delete(controller);
-    }
+  function markStalled(job) {
+    stalledJobs.add(job);
+    preemptOldestStalledJob();
+  }
+
+  function addJob(job) {
+    queuedJobs.push(job);
+    startNewestJob();
+    preemptOldestStalledJob();
+    if (queuedJobs.length > concurrency * QUEUED_JOBS_PER_SLOT) abortJob(queuedJobs.shift(), 503, 'server_busy');
+  }
+
+  function removeJob(job) {
+    clearTimeout(job.stallTimer);
+    stalledJobs.delete(job);
+    runningJobs.delete(job);
+    queuedJobs = queuedJobs.filter((queuedJob) => queuedJob !== job);
+    startNewestJob();
   }
 
   return async function runLookup(lookup) {
-    const lookupCount = runInSlot.activeCount + runInSlot.pendingCount;
-    if (lookupCount >= concurrency * (1 + QUEUED_LOOKUPS_PER_SLOT)) {
-      throw createError(503, { code: 'server_busy' });
-    }
-    if (lookupCount >= concurrency) preemptOldestStalledLookup();
+    const job = { controller: new AbortController() };
+    const { signal } = job.controller;
+    const slot = new Promise((resolve) => (job.onSlotAcquired = resolve));
+    const result = Promise.race([rejectOnAbort(signal), slot.then(() => lookup(signal))]);
+    const timer = setTimeout(abortJob, LOOKUP_TIMEOUT_MS, job, 504, 'timeout');
 
-    const controller = new AbortController();
-    const timer = setTimeout(
-      () => controller.abort(createError(504, { code: 'timeout' })),
-      LOOKUP_TIMEOUT_MS,
-    );
+    addJob(job);
     try {
-      return await runInSlot(runPreemptibly, lookup, controller);
+      return await result;
     } finally {
       clearTimeout(timer);
+      removeJob(job);
     }
   };
 }
