@@ -7,7 +7,7 @@ const MAX_EXAMPLE_LENGTH = 60;
 const MAX_LISTED_COLUMNS = 8;
 
 const CAUSE_DESCRIPTIONS = {
-  cellCount: 'cell count differs from the header (an unquoted separator, or a line break in a TSV cell)',
+  cellCount: 'cell count differs from the header; look for a separator inside a cell',
   invalidJson: 'line is not a JSON object',
   missingBarcode: 'no barcode',
   malformedBarcode: 'barcode is not a number of 8 to 14 digits',

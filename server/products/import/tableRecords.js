@@ -3,6 +3,7 @@ import { parse as parseSync } from 'csv-parse/sync';
 
 import { findColumnIndexes, selectFields } from './columns.js';
 import { MAX_RECORD_LENGTH, openTextStream, readLines } from './fileText.js';
+import { readTabSeparatedRows, splitTabSeparatedLine } from './tabSeparatedRows.js';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 
@@ -13,12 +14,6 @@ const CSV_OPTIONS = {
   relax_column_count: true,
   relax_quotes: true,
 };
-
-// Open Food Facts does not quote its tab-separated export, so a CSV parser would let one stray quote swallow rows.
-function splitTabSeparatedLine(line) {
-  const isQuoted = (cell) => cell.length > 1 && cell.startsWith('"') && cell.endsWith('"');
-  return line.split('\t').map((cell) => (isQuoted(cell) ? cell.slice(1, -1).replaceAll('""', '"') : cell));
-}
 
 function splitLine(line, delimiter) {
   if (delimiter === '\t') return splitTabSeparatedLine(line);
@@ -44,23 +39,14 @@ export function parseHeader({ line, lineNumber }) {
   return null;
 }
 
-async function* readRows(filePath, encoding, delimiter) {
-  if (delimiter === '\t') {
-    for await (const { line, lineNumber } of readLines(filePath, encoding)) {
-      yield { cells: splitTabSeparatedLine(line), lineNumber };
-    }
-    return;
-  }
+async function openRows(filePath, encoding, { delimiter, columnCount }) {
+  if (delimiter === '\t') return readTabSeparatedRows(readLines(filePath, encoding), columnCount);
   const addLineNumber = (cells, { lines }) => ({ cells, lineNumber: lines });
-  yield* await openTextStream(
-    filePath,
-    encoding,
-    parse({ ...CSV_OPTIONS, delimiter, on_record: addLineNumber }),
-  );
+  return openTextStream(filePath, encoding, parse({ ...CSV_OPTIONS, delimiter, on_record: addLineNumber }));
 }
 
 export async function* readTableRecords(filePath, encoding, header) {
-  for await (const { cells, lineNumber } of readRows(filePath, encoding, header.delimiter)) {
+  for await (const { cells, lineNumber } of await openRows(filePath, encoding, header)) {
     const usedCellCount = countUsedCells(cells);
     if (lineNumber <= header.lineNumber || usedCellCount === 0) continue;
 
