@@ -49,7 +49,8 @@ export function createLookupLimiter(concurrency) {
     queuedJobs.push(job);
     startNewestJob();
     preemptOldestStalledJob();
-    if (queuedJobs.length > concurrency * QUEUED_JOBS_PER_SLOT) abortJob(queuedJobs.shift(), 503, 'server_busy');
+    if (queuedJobs.length > concurrency * QUEUED_JOBS_PER_SLOT)
+      abortJob(queuedJobs.shift(), 503, 'server_busy');
   }
 
   function removeJob(job) {
