@@ -1,0 +1,28 @@
+// Scans tags instead of building a document, because a long packet arrives cut and so is not well-formed.
+const MAX_FIELD_COUNT = 1000;
+const OPENING_TAG = /<([\w.:-]+)(\s[^<>]*)?(?:>([^<]*)|$)/g;
+const ATTRIBUTE = /\s([\w.:-]+)=(?:"([^"]*)"|'([^']*)')/g;
+
+function createField(qualifiedName, value) {
+  return {
+    key: qualifiedName.slice(qualifiedName.indexOf(':') + 1),
+    text: value.replace(/&(?:quot|#34|#x22);/g, '"').trim(),
+  };
+}
+
+/** Lists the properties of an XMP packet as `{ key, text }`; `key` has no namespace prefix. */
+export function parseXmp(packet) {
+  const fields = [];
+  let propertyName = '';
+  for (const [, tagName, attributes = '', content = ''] of packet.matchAll(OPENING_TAG)) {
+    // rdf:Alt, rdf:Seq and rdf:li only wrap the values of the enclosing property.
+    if (!tagName.startsWith('rdf:')) propertyName = tagName;
+    if (content.trim()) fields.push(createField(propertyName, content));
+    for (const [, name, doubleQuoted, singleQuoted] of attributes.matchAll(ATTRIBUTE)) {
+      fields.push(createField(name === 'rdf:resource' ? propertyName : name, doubleQuoted ?? singleQuoted));
+      if (fields.length >= MAX_FIELD_COUNT) break;
+    }
+    if (fields.length >= MAX_FIELD_COUNT) break;
+  }
+  return fields;
+}
