@@ -1,3 +1,6 @@
+import { imageFiles } from './imageFiles';
+import { photoLibrary } from './photoLibrary';
+
 export function createAiImagePhoneServices() {
-  return {};
+  return { imageFiles, photoLibrary };
 }
