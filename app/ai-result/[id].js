@@ -1,0 +1,3 @@
+import AiResultScreen from '../../screens/AiResultScreen';
+
+export default AiResultScreen;

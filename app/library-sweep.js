@@ -1,0 +1,3 @@
+import LibrarySweepScreen from '../screens/LibrarySweepScreen';
+
+export default LibrarySweepScreen;
