@@ -13,6 +13,11 @@ export function getRequestUrl(link) {
   return getOrigin(link) + link.pathname + link.search;
 }
 
+/** parseLink for an address that a site supplies. Parsing a megabyte of it would block the thread. */
+export function parseReference(reference, baseUrl) {
+  return reference.length > MAX_PAYLOAD_LENGTH ? null : parseLink(reference, baseUrl);
+}
+
 function upgradeLink(link, unencryptedHosts) {
   if (link.protocol === 'https:' || unencryptedHosts.has(link.host)) return link;
   return parseLink(link.href.replace('http:', 'https:'));
@@ -42,7 +47,7 @@ export function findStopReason(hop, earlierHops, consents) {
 
 /** The link to fetch for an image, stylesheet or script, or null when it is not a public web address. */
 export function resolveResourceLink(reference, baseUrl, consents) {
-  const link = reference.trim() === '' ? null : parseLink(reference, baseUrl);
+  const link = reference.trim() === '' ? null : parseReference(reference, baseUrl);
   if (!link || isPrivateHost(link.host)) return null;
   return upgradeLink(link, consents.unencryptedHosts);
 }

@@ -1,7 +1,8 @@
-import { parseLink } from '../verdict/index.js';
-import { getRequestUrl } from './hops.js';
+import { getRequestUrl, parseReference } from './hops.js';
 
 export const MAX_PAGE_BYTES = 2_000_000;
+/** How much HTML to parse before checking the elapsed time. */
+export const CHUNK_LENGTH = 2000;
 
 const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
 const MISSING_STATUSES = new Set([404, 410]);
@@ -30,7 +31,7 @@ export function findRefreshTarget(content, pageLink, baseUrl = pageLink.href) {
   const target = prefix && removeQuotes(directive.slice(prefix.length));
   if (!target) return null;
 
-  const link = parseLink(target, baseUrl);
+  const link = parseReference(target, baseUrl);
   if (!link) return target;
   const isReload = getRequestUrl(link) === getRequestUrl(pageLink);
   const isSessionTimeout =

@@ -1,11 +1,11 @@
 import { MAX_HOP_COUNT, MAX_PAGE_BYTES, classifyResponse, findStopReason, planHop } from '@wary/core/browser';
 import { parseLink } from '@wary/core/verdict';
 
+import { readPage } from './readPage';
 import { RequestAbortedError, readBody, requestLink } from './requestLink';
 
 export const HOP_TIMEOUT_MS = 15_000;
 
-const CHUNK_LENGTH = 16_000;
 const HTML_ACCEPT = 'text/html,application/xhtml+xml,*/*;q=0.8';
 // Hosts without https of their own often answer on port 443 with another site's error page.
 const HTTPS_FAILURES = new Set(['unreachable', 'timeout', 'notFound', 'siteError']);
@@ -18,30 +18,13 @@ async function readHopResponse(response, link) {
   return bytes ? { bytes, headers: response.headers } : { stopReason: 'tooLarge' };
 }
 
-/** Yields to the event loop after each chunk, so that taps are handled while a large page is parsed. */
-async function readPage({ bytes, headers }, link, { consents, signal }) {
-  // An inline require keeps the parser, sanitiser and decoders out of the app's start-up.
-  const { createPageReader, decodeHtml } = require('@wary/core/browser/page');
-  const html = decodeHtml(bytes, headers);
-  const reader = createPageReader(link, consents);
-  for (let offset = 0; offset < html.length; offset += CHUNK_LENGTH) {
-    if (offset > 0) await new Promise((resolve) => setTimeout(resolve, 0));
-    if (signal.aborted) throw new RequestAbortedError();
-    reader.writeChunk(html.slice(offset, offset + CHUNK_LENGTH));
-  }
-  return reader.finishPage();
-}
-
 /** Resolves to `{ target }`, `{ page }` or `{ stopReason }`. */
 async function fetchLink(link, context) {
   const requestOptions = { ...context, accept: HTML_ACCEPT, timeoutMs: HOP_TIMEOUT_MS };
   const outcome = await requestLink(link, requestOptions, (response) =>
     readHopResponse(response, link),
   ).catch((error) => ({ stopReason: error instanceof RequestAbortedError ? 'timeout' : 'unreachable' }));
-  if (!outcome.bytes) return outcome;
-
-  const page = await readPage(outcome, link, context);
-  return page.refreshTarget === null ? { page } : { target: page.refreshTarget };
+  return outcome.bytes ? readPage(outcome, link, context) : outcome;
 }
 
 /**

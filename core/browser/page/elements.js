@@ -1,7 +1,6 @@
 import { escapeUTF8 } from 'entities/escape';
 
-import { parseLink } from '../../verdict/index.js';
-import { getRequestUrl } from '../hops.js';
+import { getRequestUrl, parseReference } from '../hops.js';
 
 // The sanitiser's time grows with the square of an element's attribute count.
 const MAX_ATTRIBUTE_COUNT = 40;
@@ -39,7 +38,7 @@ export function serializeStyle(css, media) {
 
 /** An absolute web address, a fragment of this page, or undefined for any other scheme. */
 export function resolveHref(href, baseUrl, pageLink) {
-  const link = parseLink(href, baseUrl);
+  const link = parseReference(href, baseUrl);
   if (!link) return undefined;
   const isFragment = href.includes('#') && getRequestUrl(link) === getRequestUrl(pageLink);
   return isFragment ? link.hash || '#' : link.href;
@@ -47,7 +46,7 @@ export function resolveHref(href, baseUrl, pageLink) {
 
 /** A frame becomes a link to its content, which then gets the same checks as any other page. */
 export function serializeFrameLink({ src, style, hidden, width }, baseUrl) {
-  const link = src && width !== '0' && parseLink(src, baseUrl);
+  const link = src && width !== '0' && parseReference(src, baseUrl);
   if (!link) return '';
   return `${serializeStartTag('a', { href: link.href, style, hidden })}${escapeUTF8(link.host + link.pathname)}</a> `;
 }

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 
-import { parseLink } from '../../verdict/index.js';
+import { parseReference } from '../hops.js';
 import { createPageBuilder } from './pageBuilder.js';
 import { createPageInspector } from './pageInspector.js';
 import { createResourceTable } from './resourceTable.js';
@@ -18,7 +18,7 @@ export function createPageReader(link, consents) {
 
   const parser = new Parser({
     onopentag(name, attributes) {
-      if (name === 'base' && attributes.href) baseLink ??= parseLink(attributes.href, link.href);
+      if (name === 'base' && attributes.href) baseLink ??= parseReference(attributes.href, link.href);
       const baseUrl = (baseLink ?? link).href;
       inspector.openElement(name, attributes, baseUrl);
       builder.openElement(name, attributes, baseUrl);

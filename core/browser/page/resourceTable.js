@@ -7,6 +7,7 @@ import { decodeStylesheet } from './decodeText.js';
 // Separate limits, so that the many unused backgrounds of a theme cannot displace the page's own images.
 const MAX_COUNT_BY_KIND = { stylesheet: 30, image: 60, background: 20 };
 const MAX_ORIGIN_COUNT = 50;
+const MAX_REFERENCE_COUNT = 2000;
 // Bounds the document when a page repeats one large image many times.
 const MAX_INLINED_LENGTH = 10_000_000;
 
@@ -26,9 +27,13 @@ export function createResourceTable(consents) {
   const resourceByUrl = new Map();
   const countByKind = { stylesheet: 0, image: 0, background: 0 };
   const origins = new Set();
+  let referenceCount = 0;
 
   /** Records a public origin that the page may contact once JavaScript is on. Returns its link, or null. */
   function addOrigin(reference, baseUrl) {
+    referenceCount += 1;
+    if (referenceCount > MAX_REFERENCE_COUNT) return null;
+
     const link = resolveResourceLink(reference, baseUrl, consents);
     if (link && origins.size < MAX_ORIGIN_COUNT) origins.add(getOrigin(link));
     return link;
