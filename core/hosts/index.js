@@ -2,6 +2,7 @@ import ipaddr from 'ipaddr.js';
 import { parse as parseHost } from 'tldts';
 
 const MAX_HOST_LENGTH = 253;
+const PARSE_OPTIONS = { extractHostname: false, validateHostname: false };
 const DNS_LABEL = /^[a-z0-9_-]{1,63}$/;
 
 // On the public suffix list, but not sites that public DNS resolves (home.arpa, Tor).
@@ -46,6 +47,12 @@ export function removeTrailingDot(host) {
   return host.endsWith('.') ? host.slice(0, -1) : host;
 }
 
+/** Whether the lower-case `label` is a top-level domain of the public DNS. */
+export function isTopLevelDomain(label) {
+  // The public suffix list has some countries, such as .za, only with a second level.
+  return !SPECIAL_USE_TLDS.has(label) && parseHost(`co.${label}`, PARSE_OPTIONS).isIcann === true;
+}
+
 /**
  * Whether `host` is a lower-case ASCII DNS name under a real top-level domain. IP literals, single labels
  * and names under any other ending (.local, .corp, .internal, .test) are not.
@@ -56,8 +63,7 @@ export function isPublicHostName(host) {
 
   const labels = name.split('.');
   if (labels.length < 2 || !labels.every((label) => DNS_LABEL.test(label))) return false;
-  if (SPECIAL_USE_TLDS.has(labels[labels.length - 1])) return false;
-  return parseHost(name, { extractHostname: false, validateHostname: false }).isIcann === true;
+  return isTopLevelDomain(labels[labels.length - 1]);
 }
 
 /** Whether `host`, as parseLink gives it, is an intranet name or a non-public IP literal. */

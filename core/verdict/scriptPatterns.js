@@ -7,8 +7,10 @@ const SCRIPT_SCHEME = `(?:${allowBreaks('javascript:')}|${allowBreaks('vbscript:
 // Two words in a row ("JavaScript: The Good Parts") are a syntax error, unless one of them is a keyword.
 const KEYWORDS = 'async|await|class|const|delete|do|function|let|new|throw|typeof|var|void';
 const PROSE = `\\s+(?!(?:${KEYWORDS})\\b)[a-z\\d]+ +(?!in\\b|instanceof\\b)[a-z]`;
-const UNSPACED_SCRIPT_URL = new RegExp(`${SCRIPT_SCHEME}[^\\s_]`, 'i');
-const SPACED_SCRIPT_URL = new RegExp(`${SCRIPT_SCHEME}(?!${PROSE})`, 'i');
+const PLAIN_SCRIPT_URL = new RegExp(`${SCRIPT_SCHEME}(?:[^\\s_]|\\s*[\\w.$]+[(=\`])`, 'i');
+// Anything else after the colon counts only where an address can start.
+const SPACED_SCRIPT_URL = new RegExp(`(?:^|[="'(:] ?)${SCRIPT_SCHEME}(?!${PROSE})`, 'i');
+const LEADING_SCRIPT_SCHEME = new RegExp(`^${SCRIPT_SCHEME}`, 'i');
 const CALL_OR_ASSIGNMENT = /[(=`]/;
 
 const EVENT_PREFIXES = `abort after animation auxclick before begin blur cancel canplay change click close content
@@ -31,18 +33,18 @@ const SCRIPT_TAG = /<[\s/]{0,8}script\b(?!@)/i;
 const ACTIVE_MARKUP =
   /<(?:iframe|frameset|object|embed|applet)[\s+/>]|<(?:base|form|link|meta)[\s+/][^<>]*(?:action|href|http-equiv)=|\bdata:\s?(?:text\/html|image\/svg|\w{4,11}\/(?:xhtml|javascript))/i;
 
-function findScriptUrlIndex(text) {
-  return text.search(CALL_OR_ASSIGNMENT.test(text) ? SPACED_SCRIPT_URL : UNSPACED_SCRIPT_URL);
+function hasScriptUrl(text) {
+  return PLAIN_SCRIPT_URL.test(text) || (CALL_OR_ASSIGNMENT.test(text) && SPACED_SCRIPT_URL.test(text));
 }
 
 export function startsWithScriptUrl(text) {
-  return /^[jv]/i.test(text) && findScriptUrlIndex(text) === 0;
+  return LEADING_SCRIPT_SCHEME.test(text) && hasScriptUrl(text);
 }
 
 // `sample` is a short text without spaces that the rule matches.
 const RULES = [
   { reason: 'scriptTag', sample: '<script>', matches: (text) => SCRIPT_TAG.test(text) },
-  { reason: 'scriptUrl', sample: 'javascript:0', matches: (text) => findScriptUrlIndex(text) >= 0 },
+  { reason: 'scriptUrl', sample: 'javascript:0', matches: hasScriptUrl },
   {
     reason: 'eventHandler',
     sample: '<a/onclick=>',

@@ -86,6 +86,7 @@ export default {
     to: 'To',
     token: 'Token',
     tokenUnits: 'Token units',
+    unknownCurrency: 'Unknown currency',
   },
   values: {
     open: 'Open (no password)',

@@ -1,3 +1,4 @@
+import { isImitatedBrandDomain } from '../brands/catalog.js';
 import { DANGEROUS_SCORE, createFailure, createPass } from '../findings.js';
 import { findUrls } from '../payloads/textLinks.js';
 import { decodePercentEscapes } from '../percentEncoding.js';
@@ -11,7 +12,10 @@ export const credentialsCheck = {
     if (!username && !password) return createPass('none');
 
     const userinfo = decodePercentEscapes(`${username} ${password}`).replace(/@/g, ' ').replace(/。/g, '.');
-    const posesAsSite = SITE_MARKER.test(userinfo) || findUrls(userinfo).length > 0;
+    const posesAsSite =
+      SITE_MARKER.test(userinfo) ||
+      isImitatedBrandDomain(`${username.toLowerCase()}.com`) ||
+      findUrls(userinfo).length > 0;
     return posesAsSite
       ? createFailure('posesAsSite', { domain }, DANGEROUS_SCORE)
       : createFailure('userinfo', { domain });

@@ -16,6 +16,7 @@ const REASON_BY_EXTENSION = new Map(
 );
 
 const DOCUMENT_EXTENSION = /^(?:pdf|docx?|xlsx?|pptx?|txt|rtf|jpe?g|png|gif|mp[34])$/;
+const DOTTED_NAME = /(?:\.|%(?:25)?2e)[\w%]{2}/i;
 const ARCHIVE_EXTENSION = /^(?:zip|rar|7z|gz)$/;
 // Search terms, app identifiers and referrers name no download.
 const NON_FILE_PARAMETER =
@@ -59,8 +60,8 @@ function getParameterPath(parameter) {
 export const executableCheck = {
   code: 'executable',
   inspectLink({ pathname, search }) {
-    const parameters = search.slice(1).split('&');
-    const paths = [pathname, ...parameters.filter((text) => /[.%]/.test(text)).map(getParameterPath)];
+    const parameters = [...new Set(search.slice(1).split('&'))];
+    const paths = [pathname, ...parameters.filter((text) => DOTTED_NAME.test(text)).map(getParameterPath)];
     for (const path of paths) {
       const finding = inspectFileName(getFileName(path));
       if (finding) return finding;

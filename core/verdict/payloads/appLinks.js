@@ -69,7 +69,7 @@ export function readAppLink(text) {
   if (/^(?:market|itms-appss?|itmss?):\/\//i.test(text)) return readStorePage(text);
 
   const match = HIERARCHICAL_URI.exec(text) ?? OPAQUE_URI.exec(text) ?? WELL_KNOWN_APP_URI.exec(text);
-  if (!match) return null;
+  if (!match || /^https?$/i.test(match[1])) return null;
   const scheme = match[1].toLowerCase();
   return {
     kind: 'appLink',

@@ -3,6 +3,7 @@ import { createField } from './fields.js';
 import { parseKeyValueRecord } from './keyValueRecord.js';
 import { getDialEffect } from './phone.js';
 
+const MAX_REPEATED_FIELDS = 10;
 const MECARD_PREFIX = /^mecard[:+]/i;
 
 function joinParts(parts, separator) {
@@ -15,6 +16,8 @@ function joinParts(parts, separator) {
 function createContact({ getValue, getValues }, { name, partSeparator }) {
   const formatParts = (value) => joinParts(value.split(partSeparator), ', ');
   const phoneNumbers = getValues('TEL').map((number) => number.replace(/^tel:/i, ''));
+  const createFields = (fieldName, values) =>
+    values.slice(0, MAX_REPEATED_FIELDS).map((value) => createField(fieldName, value));
   const organization = formatParts(getValue('ORG'));
   return {
     payloadType: 'vcard',
@@ -25,9 +28,9 @@ function createContact({ getValue, getValues }, { name, partSeparator }) {
       createField('name', name),
       createField('organization', organization),
       createField('jobTitle', getValue('TITLE')),
-      ...phoneNumbers.map((number) => createField('phone', number)),
-      ...getValues('EMAIL').map((address) => createField('email', address)),
-      ...getValues('ADR').map((address) => createField('address', formatParts(address))),
+      ...createFields('phone', phoneNumbers),
+      ...createFields('email', getValues('EMAIL')),
+      ...createFields('address', getValues('ADR').map(formatParts)),
       createField('birthday', getValue('BDAY').replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')),
       createField('note', getValue('NOTE')),
     ],

@@ -5,7 +5,7 @@ import { splitOnce } from './uriParts.js';
 const LINE_BREAK = /\r\n|\r|\n/;
 const FOLD = /(?:\r\n|\r|\n)[ \t]/g;
 
-const isQuotedPrintable = (line) => /quoted-printable/i.test(splitOnce(line, ':')[0]);
+const isQuotedPrintable = (line) => /^[^:]*quoted-printable/i.test(line);
 
 /** Joins the continuation lines of a vCard or iCalendar text. */
 export function unfoldLines(text) {
@@ -20,6 +20,7 @@ export function unfoldLines(text) {
 }
 
 function parseContentLine(line) {
+  if (!line.includes(':')) return { key: '', value: '' };
   const [head, encodedValue] = splitOnce(line, ':');
   const escapedValue = isQuotedPrintable(line)
     ? decodePercentEscapes(encodedValue.replace(/%/g, '%25').replace(/=(?=[0-9a-f]{2})/gi, '%'))

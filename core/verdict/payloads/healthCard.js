@@ -4,7 +4,7 @@ import { createSecretField } from './fields.js';
 const HEALTH_CARD = /^(?:shc:\/[\d/]+|shlink:\/[\w=-]+|hc1:[\da-z $%*+./:-]+)$/i;
 
 export function readHealthCard(text) {
-  // An upper-case link is valid base45, and must not escape the link checks behind this prefix.
-  if (!HEALTH_CARD.test(text) || /https?:\/\//i.test(text)) return null;
+  // An upper-case link uses only base45's alphabet, and must not escape the link checks behind this prefix.
+  if (!HEALTH_CARD.test(text) || text.includes('://')) return null;
   return { kind: 'healthCard', fields: [createSecretField('healthData', text)] };
 }

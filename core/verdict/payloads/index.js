@@ -22,7 +22,7 @@ import { readSchemelessLink, readWebLink } from './webLink.js';
 import { readWifi } from './wifi.js';
 
 // Formats that search their own parts for links, or that are as risky as any link could make them.
-const RECORD_READERS = [
+const FORMAT_READERS = [
   readActiveContent,
   readEmvPayment,
   readEpcTransfer,
@@ -39,10 +39,13 @@ const RECORD_READERS = [
   readEmail,
   readTextMessage,
   readPhone,
+  readSecretCode,
+  readWebLink,
+  readSchemelessLink,
 ];
 
-// Formats that are a single address. The catch-all for other schemes comes last.
-const ADDRESS_READERS = [readWebLink, readCryptoPayment, readLocation, readSchemelessLink, readAppLink];
+// Formats that ignore what follows the address. The catch-all for other schemes comes last.
+const ADDRESS_READERS = [readCryptoPayment, readLocation, readAppLink];
 
 // White space, control characters, and zero-width and direction marks.
 const PADDING = /[\s\0-\x1f\x7f-\x9f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/;
@@ -100,13 +103,12 @@ function readSecretCode(text) {
 }
 
 function readStructuredText(text) {
-  const record = readWithFirstMatch(RECORD_READERS, text) ?? readSecretCode(text);
-  if (record) return record;
+  const content = readWithFirstMatch(FORMAT_READERS, text);
+  if (content) return content;
 
   // An address followed by further links is a text, so that the first cannot hide the rest.
-  const spaceIndex = text.search(/\s/);
-  if (spaceIndex >= 0 && findUrls(text.slice(spaceIndex)).length > 0) return null;
-  return readWithFirstMatch(ADDRESS_READERS, text);
+  const address = readWithFirstMatch(ADDRESS_READERS, text);
+  return address && findUrls(text.replace(/^\S+/, '')).length === 0 ? address : null;
 }
 
 function readBookmark(text) {

@@ -9,7 +9,7 @@ const MAX_INNER_CODES = 64;
 // Schemes written without slashes. Any other word before a colon is taken for a label.
 const OPAQUE_SCHEMES = ['data', 'intent', 'tel', 'wc', 'lpa', 'fido', 'tsdevice', ...COIN_SCHEMES];
 const INNER_URI = new RegExp(
-  `\\b(?:[a-z][a-z\\d+-]{1,23}://|(?:${OPAQUE_SCHEMES.join('|')}):)[^\\s"]+`,
+  `\\b(?:[a-z][a-z\\d+-]{1,23}://|(?:${OPAQUE_SCHEMES.join('|')}):(?=\\S))[^\\s"]*`,
   'gi',
 );
 

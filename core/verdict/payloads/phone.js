@@ -4,7 +4,7 @@ import { createMonospaceField } from './fields.js';
 const PREFIX = /^(?:tel|telprompt|callto):\/*/i;
 const BARE_SERVICE_CODE = /^[*#]{1,4}\d[\d*#+]*#$/;
 // Digits, separators and pauses, then optional keypad letters (1-800-FLOWERS) and RFC 3966 parameters.
-const DIAL_STRING = /^[\s+*#(]*\d[\da-z\s+*#(),./-]*(?:;[\w=+*#.;,-]*)?$/i;
+const DIAL_STRING = /^[\s+*#(]*\d[\dA-Zpwx +*#(),./-]*(?:;[\w=+*#.;,-]*)?$/;
 
 // GSM registration and activation (21, 61, 62, 67, 002, 004), Jio's codes, then North American ones.
 const CALL_FORWARDING = /^(?:\*{1,2}(?:21|6[127]|00[24]|40[1359])[*#]|\*(?:68|7[12]|9[02])#?\+?\d{7}|72#)/;
@@ -23,7 +23,7 @@ export function readPhone(text) {
   if (!PREFIX.test(text) && !BARE_SERVICE_CODE.test(text)) return null;
   const number = decodePercentEscapes(text.replace(PREFIX, '')).normalize('NFKC').trim();
   const effect = getDialEffect(number);
-  if (effect === 'ordinary' && (!DIAL_STRING.test(number) || number.includes('\n'))) return null;
+  if (effect === 'ordinary' && !DIAL_STRING.test(number)) return null;
 
   return {
     kind: effect === 'ordinary' ? 'phone' : 'serviceCode',

@@ -1,4 +1,4 @@
-import { isPublicHostName } from '../../hosts/index.js';
+import { isTopLevelDomain } from '../../hosts/index.js';
 
 const URL_END = '\\s<>"“”«»、，「」（）【】';
 // Latin, Greek, Cyrillic and Armenian letters, full-width forms, and the invisible characters that hosts ignore.
@@ -12,19 +12,26 @@ const URL_TAIL = new RegExp(`(?::\\d{1,5}\\b)?(?:[/?#][^${URL_END}]*)?`, 'y');
 // Punctuation that ends one address and starts the next address or sentence without a space.
 const UNSPACED_BOUNDARY = /[,;|([](?=https?:)|。(?![a-z\d])/gi;
 
+const MAX_PUNCTUATION_LENGTH = 10;
 const IPV4_ADDRESS = /^\d{1,3}(?:\.\d{1,3}){3}$/;
 const UNMISTAKABLE_HOST = /^www\.|\.(?:com|net|org)$/i;
 // A sentence with a missing space ("the end.It was") or an abbreviation ("B.Sc", "CO.LTD").
 const PROSE_WITH_DOT = /\.[A-Z][a-z]+$|^[A-Z][A-Za-z]?\.[A-Za-z]+$/;
-const OPENING_BRACKETS = { ')': '(', ']': '[', '}': '{' };
+const OPENING_BRACKETS = new Map([
+  [')', '('],
+  [']', '['],
+  ['}', '{'],
+]);
+
+function isTrailingPunctuation(character, url) {
+  const openingBracket = OPENING_BRACKETS.get(character);
+  return openingBracket ? !url.includes(openingBracket) : ".,;:!?'’*…".includes(character);
+}
 
 function trimTrailingPunctuation(url) {
-  const unmatchedBrackets = Object.keys(OPENING_BRACKETS).filter(
-    (key) => !url.includes(OPENING_BRACKETS[key]),
-  );
-  const punctuation = `.,;:!?'’*…${unmatchedBrackets.join('')}`;
   let endIndex = url.length;
-  while (endIndex > 0 && punctuation.includes(url[endIndex - 1])) endIndex -= 1;
+  const minimumIndex = Math.max(0, endIndex - MAX_PUNCTUATION_LENGTH);
+  while (endIndex > minimumIndex && isTrailingPunctuation(url[endIndex - 1], url)) endIndex -= 1;
   return url.slice(0, endIndex);
 }
 
@@ -32,8 +39,7 @@ function trimTrailingPunctuation(url) {
 export function isLikelyHost(host, hasTail) {
   if (IPV4_ADDRESS.test(host)) return hasTail;
   const ending = host.slice(host.lastIndexOf('.') + 1);
-  if (ending === host || host.includes('..') || !isPublicHostName(`a.com.${ending.toLowerCase()}`))
-    return false;
+  if (ending === host || host.includes('..') || !isTopLevelDomain(ending.toLowerCase())) return false;
   return hasTail || UNMISTAKABLE_HOST.test(host) || !PROSE_WITH_DOT.test(host);
 }
 
@@ -41,7 +47,7 @@ function findSchemelessUrls(text) {
   const urls = [];
   HOST_WORD.lastIndex = 0;
   for (let match = HOST_WORD.exec(text); match; match = HOST_WORD.exec(text)) {
-    const word = match[0].normalize('NFKC');
+    const word = /[\uff00-\uffef]/.test(match[0]) ? match[0].normalize('NFKC') : match[0];
     if (!word.includes('.')) continue;
 
     URL_TAIL.lastIndex = HOST_WORD.lastIndex;

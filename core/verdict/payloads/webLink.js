@@ -3,9 +3,12 @@ import { isPublicHostName } from '../../hosts/index.js';
 import { parseLink, parseWrittenLink } from '../link.js';
 import { createTranslatedField } from './fields.js';
 import { readSignInLink } from './signInLinks.js';
-import { isLikelyHost } from './textLinks.js';
+import { findUrls, isLikelyHost } from './textLinks.js';
 
 const WEB_SCHEME = /^https?:(?! )/i;
+const WORD_BREAK = /[^\S\t\ufeff]/;
+const NEW_LINE_OR_ADDRESS = /[\r\n][^\r\n/?&]|:\/\//;
+const HOST_CONTINUATION = /^\s+(?:[@-]\S*)?\.\w/;
 const SCHEMELESS_URL = /^(?:\/\/)?([^\s!-,/:-@[-^`{-~]+)(:\d{1,5})?([/?#]\S*)?$/;
 const GS1_PRODUCT_PATH = /\/(?:01|gtin)\/(\d{8,14})(?:\/|$)/;
 
@@ -25,13 +28,16 @@ function createLinkContent(link) {
 
 /** Whether the white space in `text` ends the address, instead of being a part that browsers drop or escape. */
 function isLinkFollowedByText(text, wholeLink) {
-  const [firstWord] = text.split(/\s/, 1);
+  const [firstWord] = text.split(WORD_BREAK, 1);
   const firstLink = firstWord === text ? null : parseLink(firstWord);
   if (!firstLink) return false;
   if (!wholeLink) return true;
-  if (wholeLink.host === firstLink.host) return /[\r\n]/.test(text);
+
+  const rest = text.slice(firstWord.length);
+  if (wholeLink.host === firstLink.host) return NEW_LINE_OR_ADDRESS.test(rest) || findUrls(rest).length > 0;
   // A browser reads "https://bank.com\n.evil.com" as one host, so that is the host to judge.
-  return isPublicHostName(firstLink.host) && !isPublicHostName(wholeLink.host) && !wholeLink.isIp;
+  if (!isPublicHostName(firstLink.host) || HOST_CONTINUATION.test(rest)) return false;
+  return !isPublicHostName(wholeLink.host) || wholeLink.username !== '' || findUrls(rest).length > 0;
 }
 
 /** Reads a payload that is one http(s) address. */

@@ -5,6 +5,7 @@ const PREFIX = 'hQVDUFYwM';
 
 /** Reads an EMV consumer-presented code, which holds the payer's own account data. */
 export function readConsumerCode(text) {
-  if (!text.startsWith(PREFIX) || !/^[\w+/=\r\n-]+$/.test(text)) return null;
+  // Base64 has no dots, and a link has.
+  if (!text.startsWith(PREFIX) || text.includes('.')) return null;
   return { kind: 'consumerCode', fields: [createSecretField('accountData', text)], redactedText: PREFIX };
 }

@@ -87,6 +87,7 @@ export function readEmvPayment(text) {
     checksum: verifyCrc(text),
     fields: [
       createMonospaceField('accountHeldAt', accountIds.length === 0 && pixLocations[0]?.split('/')[0]),
+      createField('unknownCurrency', !details.currency && values.get('53')),
       createField('fee', values.get('56') ?? (values.has('57') && `${values.get('57')}%`)),
       createField('billNumber', additionalData?.get('01')?.replace(/^\*+$/, '')),
       createField('purpose', additionalData?.get('08')?.replace(/^[*0]+$/, '')),

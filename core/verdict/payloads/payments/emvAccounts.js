@@ -52,7 +52,9 @@ const SCHEME_BY_COUNTRY = new Map([
     'AR',
     {
       getIds: (values, tag) =>
-        tag >= '50' ? [...values.values()].map((value) => value.replace(/^CUIT$|-(?=\d)/g, '')) : [],
+        tag >= '50'
+          ? [...values.values()].map((value) => value.replace(/-/g, '')).filter((id) => /^\d{11,}$/.test(id))
+          : [],
     },
   ],
 ]);

@@ -5,7 +5,7 @@ import { computeCrc, parseTlv } from './tlv.js';
 
 // The biller's number, two references and the amount in satang.
 const BILL = /^\|(\d{13,15})\n(.*)\n(.*)\n(.*)$/;
-const SLIP = /^00\d\d00.*5102TH9104([\da-f]{4})$/i;
+const SLIP = /^00\d\d00[\w-]*5102TH9104([\da-f]{4})$/i;
 
 /** Reads the Bank of Thailand's bill barcode, which has no checksum. */
 export function readThaiBill(text) {
@@ -36,6 +36,5 @@ export function readThaiSlip(text) {
       createMonospaceField('bank', values.get('01')),
       createMonospaceField('reference', values.get('02')),
     ],
-    linkableText: text,
   };
 }
