@@ -5,7 +5,8 @@ const PAYER_WORDS = `ppo|hmo|epo|payer|${INSURERS.replace(/,/g, '|')}`;
 
 const HEALTH_WORD = new RegExp(
   'health|medic|patient|hospital|clinic|pharmac|dental|copay|diagnos|allerg|specimen|encounter|wristband|' +
-    `\\b(?:rx|(?:ward|lab|nhs|mrn|dob|${PAYER_WORDS})\\b)`,
+    'oncolog|cardiolog|radiolog|patholog|diatric|surgery|physician|nurs[ei]|prescri|vaccin|admitted|discharge|' +
+    `\\b(?:rx|(?:ward|labs?|icu|dx|pcp|nhs|mrn|dob|${PAYER_WORDS})\\b)`,
   'i',
 );
 

@@ -10,7 +10,10 @@ const FHIR_JSON = new RegExp(`resourceType["']?\\s*:\\s*["'](?:${PATIENT_RESOURC
 
 const RECORD_FORMATS = [
   // HL7 v2: a message header, or a patient segment by itself.
-  { kind: 'health-record', pattern: /\b(?:MSH\|\^~|PID\|\d{0,4}\|[^|\n]{0,200}\|[^|\n]{0,200}\|)/ },
+  {
+    kind: 'health-record',
+    pattern: /\b(?:MSH\|\^~|(?:PID|PV1|NK1|IN1|GT1|OBR|OBX)\|\d{0,4}\|[^|\n]{0,200}\|[^|\n]{0,200}\|)/,
+  },
   {
     kind: 'health-record',
     pattern: new RegExp(`<(?:Bundle|${PATIENT_RESOURCES})\\s[^<>]{0,200}hl7\\.org/fhir`),

@@ -1,3 +1,4 @@
+import { findBase64Tokens } from './base64Tokens.js';
 import { decodeText } from './decode.js';
 import { createOccurrenceFinder } from './occurrences.js';
 import { mergeRanges } from './ranges.js';
@@ -6,9 +7,20 @@ import { recognisePhi } from './recognise.js';
 // One length for every value, so that the mask reveals nothing.
 const MASK = '••••••';
 
-// Every identifier and date has four digits or an escape; only names and health records can have neither.
+// Every identifier and date has four digits. Names, health records and encoded text have one of the markers.
 const FOUR_DIGITS = /^(?:[^\d\uff10-\uff19]*[\d\uff10-\uff19]){4}/;
-const DIGITLESS_MARKERS = ['patient', 'pt:', 'name', 'resourcetype', 'fhir', 'shlink', 'hc1:', '|', '%'];
+const DIGITLESS_MARKERS = [
+  'patient',
+  'pt:',
+  'name',
+  'resourcetype',
+  'fhir',
+  'shlink',
+  'hc1:',
+  '|',
+  'ahr0c',
+  'eyj',
+];
 
 // Within a payload a short run of equal digits is chance; a derived string may be a truncated excerpt.
 const REPEATED_DIGIT_COUNT = 6;
@@ -20,13 +32,17 @@ function mayHoldPhi(text) {
   return DIGITLESS_MARKERS.some((marker) => lowerCaseText.includes(marker));
 }
 
+/** Returns the decoded text with its `findings` and their `values`, which include those inside Base64 tokens. */
 function analyseText(source) {
   const { text, toSourceIndex } = decodeText(source);
-  return { source, text, toSourceIndex, findings: mayHoldPhi(source) ? recognisePhi(text) : [] };
-}
-
-function getValues({ text, findings }) {
-  return findings.map(({ start, end }) => text.slice(start, end));
+  const findings = recognisePhi(text);
+  const values = findings.map(({ start, end }) => text.slice(start, end));
+  for (const { start, end, content } of findBase64Tokens(text)) {
+    const inner = analyseText(content);
+    if (inner.findings.length > 0) findings.push({ kind: inner.findings[0].kind, start, end });
+    values.push(...inner.values);
+  }
+  return { source, text, toSourceIndex, findings: mergeRanges(findings), values };
 }
 
 function applyMask({ source, text, toSourceIndex, findings }, findOccurrences) {
@@ -55,9 +71,10 @@ export function findPhi(text) {
 
 /** Returns `text` with each finding hidden, and each repetition of one. */
 export function maskPhi(text) {
+  if (!mayHoldPhi(text)) return text;
   const analysis = analyseText(text);
   if (analysis.findings.length === 0) return text;
-  return applyMask(analysis, createOccurrenceFinder(getValues(analysis), REPEATED_DIGIT_COUNT));
+  return applyMask(analysis, createOccurrenceFinder(analysis.values, REPEATED_DIGIT_COUNT));
 }
 
 /**
@@ -65,6 +82,8 @@ export function maskPhi(text) {
  * such as a parsed field or a normalised URL, where the label may be gone and the encoding may differ.
  */
 export function createPhiMasker(payload) {
-  const findOccurrences = createOccurrenceFinder(getValues(analyseText(payload)), EXCERPT_DIGIT_COUNT);
+  const values = mayHoldPhi(payload) ? analyseText(payload).values : [];
+  if (values.length === 0) return maskPhi;
+  const findOccurrences = createOccurrenceFinder(values, EXCERPT_DIGIT_COUNT);
   return (derivedText) => applyMask(analyseText(derivedText), findOccurrences);
 }

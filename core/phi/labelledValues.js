@@ -13,7 +13,8 @@ const PUNCTUATION = `[^\\d${LETTERS}&•]{0,24}`;
 const FILLER_WORD =
   '(?:number|num|no|nr|identifier|id|code|value|is|was|of|for|on|the|this|file|patient|tin|sex|age|mm|dd|yyyy|yy)(?![a-z])';
 const VALUE_GAP = new RegExp(`(?:${PUNCTUATION}${FILLER_WORD}){0,5}${PUNCTUATION}`, 'iy');
-const ASSIGNMENT_GAP = /["']? {0,3}[:=>][ \t]{0,24}\[?["']?(?![\s_])/y;
+// A vCard property can have parameters before its colon.
+const ASSIGNMENT_GAP = /(?:;[\w-]{1,20}=[\w-]{1,20}){0,3}["']? {0,3}[:=>][ \t]{0,24}\[?["']?(?![\s_])/y;
 
 // Further from its label, only a date long past is a birth date: "DOB permit issued 06/15/2026" is none.
 const NEARBY_GAP =

@@ -5,6 +5,10 @@ import { DATE_SOURCE, isLongPast } from './values.js';
 
 const SSN = /\d(?<![A-Za-z\d]\d|\d-\d)\d\d-\d\d-\d{4}(?![A-Za-z\d]|-\d)/g;
 
+// In an EMV payment code, a field's tag and length (11) touch its value, and so does the next tag.
+const EMV_SSN = /\d\d11(\d{3}-\d\d-\d{4})/g;
+const EMV_PREFIX = '000201';
+
 // A Medicare Beneficiary Identifier never uses S, L, O, I, B or Z.
 const MBI_LETTER = '[AC-HJKMNP-RT-Y]';
 const MBI_PAIR = `${MBI_LETTER}(?:${MBI_LETTER}|\\d)\\d`;
@@ -30,6 +34,7 @@ const SEX_FIELD = compileField('[MF]|[Mm]ale|[Ff]emale|MALE|FEMALE');
 /** Finds the values whose shape alone marks them as PHI. */
 export function findSelfEvidentValues(text) {
   return findRanges(text, SSN, 'ssn').concat(
+    text.startsWith(EMV_PREFIX) ? findRanges(text, EMV_SSN, 'ssn') : [],
     findRanges(text, MBI, 'insurance'),
     findRanges(text, PATIENT_PATH, 'patient-id'),
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { renderApp } from '../../support/renderApp';
@@ -133,4 +134,14 @@ test('expired scans are purged on resume', async () => {
   await leaveAndReturn({ wallMs: 8 * DAY_MS });
 
   expect(await findText('No scans yet')).toBeOnTheScreen();
+});
+
+test('a navigation that arrives after the app has locked shows nothing', async () => {
+  await launchUnlocked();
+  await leaveAndReturn({ wallMs: 120_000 });
+  await findText(REFUSAL_MESSAGE);
+  await act(async () => router.navigate(`/verdict/${scan.id}`));
+
+  expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+  expect(queryScanText()).toBeNull();
 });
