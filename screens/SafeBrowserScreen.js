@@ -37,7 +37,7 @@ function BrowserSession({ session }) {
     <ModalScreen
       title={getText('browser.title')}
       isScrollable={false}
-      footer={<BrowserToolbar session={session} visit={visit} />}
+      footer={!visit.stopReason && <BrowserToolbar session={session} visit={visit} />}
     >
       <AddressBar visit={visit} />
       <VisitContent session={session} visit={visit} />

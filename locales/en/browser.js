@@ -29,10 +29,10 @@ export default {
   },
   javaScript: {
     label: 'JavaScript',
-    off: 'Off. Scripts and typing are blocked.',
-    on: 'On for this page only.',
-    dangerous: 'Stays off for a Dangerous link.',
-    password: 'Stays off, to protect your password.',
+    off: 'Off: no scripts or typing',
+    on: 'On for this page only',
+    dangerous: 'Off for Dangerous links',
+    password: 'Off to guard passwords',
   },
   passwordBlock: {
     title: 'Password request blocked',

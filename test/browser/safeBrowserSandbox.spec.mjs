@@ -102,6 +102,16 @@ test('a page past the size limit is refused, though it states no length', async 
   await expect(safeBrowser.getMessage('Page too large')).toBeVisible();
 });
 
+test('an image past the size limit is left out of its page', async ({ safeBrowser, sites }) => {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>${' '.repeat(1_500_000)}`;
+  sites.serveResponse(`${SITE_URL}large.svg`, (response) => response.type('svg').send(svg));
+  sites.servePage(SITE_URL, '<h1>Menu</h1><img src="large.svg" alt="Dish">');
+  await safeBrowser.openLink(SITE_URL);
+
+  await expect(safeBrowser.frame.getByText('Menu')).toBeVisible();
+  await expect(safeBrowser.frame.getByRole('img')).toHaveJSProperty('naturalWidth', 0);
+});
+
 test('a page past the time limit is refused', async ({ page, safeBrowser, sites }) => {
   sites.serveResponse(SITE_URL, (response) => response.type('html').write('<h1>Unfinished'));
   await page.clock.install();

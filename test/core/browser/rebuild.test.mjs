@@ -72,6 +72,10 @@ describe('sanitised markup', () => {
   });
 });
 
+test('a page nested past the depth limit is refused', () => {
+  expect(() => readPage('<div>'.repeat(5001))).toThrow('nested deeper than 5000');
+});
+
 describe('resources', () => {
   test.each([
     '<img src="/a">',
