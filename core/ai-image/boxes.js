@@ -15,7 +15,7 @@ export function readBoxes(source, { start, end } = { start: 0, end: source.size 
     // A size field of 1 means that a 64-bit size follows; 0 means "to the end".
     const headerLength = sizeField === 1 ? 16 : 8;
     const size = sizeField === 1 ? decodeUint(header, 8, 8) : sizeField || end - offset;
-    if (size < headerLength) break;
+    if (Math.min(size, header.length) < headerLength) break;
     boxes.push({ type: decodeLatin1(header, 4, 8), start: offset + headerLength, end: offset + size });
     offset += size;
   }

@@ -38,3 +38,12 @@ export function joinRanges(source, ranges) {
   }
   return { size: ranges.reduce((sum, range) => sum + range.length, 0), readBytes: readJoinedBytes };
 }
+
+/** A byte source that reads as empty after `maxReadCount` reads of `source`. */
+export function limitReadCount(source, maxReadCount) {
+  let readCount = 0;
+  return {
+    size: source.size,
+    readBytes: (offset, length) => readBytes(source, offset, ++readCount > maxReadCount ? 0 : length),
+  };
+}

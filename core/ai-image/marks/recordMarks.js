@@ -1,4 +1,5 @@
-const MIN_RECORD_LENGTH = 13;
+// Every record has a JSON string or a "name: value" pair, which most fields lack.
+const RECORD_SYNTAX = /"|: /;
 
 // Machine-written records, which tools put in whichever field the format offers. Every pattern of an
 // entry must match, and each is syntax rather than a name, so that no caption matches by chance.
@@ -35,6 +36,6 @@ const RECORDS = [
 
 /** The mark of a field whose text is a generator's own record. */
 export function matchRecord({ text }) {
-  if (text.length < MIN_RECORD_LENGTH) return undefined;
+  if (!RECORD_SYNTAX.test(text)) return undefined;
   return RECORDS.find(({ patterns }) => patterns.every((pattern) => pattern.test(text)))?.mark;
 }

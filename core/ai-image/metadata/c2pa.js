@@ -1,9 +1,9 @@
 import { decode as decodeCbor, setSizeLimits } from 'cbor-x/decode-no-eval';
 
 import { findBox, readBoxes } from '../boxes.js';
-import { decodeLatin1, readBytes } from '../byteSource.js';
+import { decodeLatin1, limitReadCount, readBytes } from '../byteSource.js';
 
-const MAX_MANIFEST_COUNT = 12;
+const MAX_READ_COUNT = 600;
 const MAX_TOTAL_CBOR_LENGTH = 131_072;
 // A description box holds a 16-byte type and a toggles byte before its label.
 const LABEL_OFFSET = 17;
@@ -76,14 +76,15 @@ function readManifest(store, manifestBox, readContent) {
 }
 
 /**
- * Reads the manifests of the C2PA byte source `store`, oldest first, skipping their thumbnails.
+ * Reads the manifests of the C2PA store in `source`, oldest first, skipping their thumbnails.
  * Signatures are not verified: a manifest is only ever used as an admission of AI origin.
  */
-export function readManifests(store) {
+export function readManifests(source) {
+  const store = limitReadCount(source, MAX_READ_COUNT);
   const [manifestStore] = filterByLabel(readSuperboxes(store), 'c2pa');
   if (!manifestStore) return [];
   const readContent = createContentReader(store);
-  return readSuperboxes(store, manifestStore)
-    .filter((_, index, { length }) => index < MAX_MANIFEST_COUNT - 1 || index === length - 1)
-    .map((manifestBox) => readManifest(store, manifestBox, readContent));
+  return readSuperboxes(store, manifestStore).map((manifestBox) =>
+    readManifest(store, manifestBox, readContent),
+  );
 }

@@ -6,6 +6,10 @@ import { parseXmp } from './xmp.js';
 
 const MAX_CAMERA_NAME_LENGTH = 40;
 
+function filterByType(blocks, ...types) {
+  return blocks.filter(({ type }) => types.includes(type));
+}
+
 function getCameraName(exifFields) {
   const [make, model] = ['Make', 'Model'].map((name) =>
     exifFields
@@ -24,21 +28,25 @@ function getCameraName(exifFields) {
  * PNG text and JPEG comment as `{ key, text }`, with `key` in lower case.
  */
 export function readMetadata(file, blocks) {
-  const filterBlocks = (...types) => blocks.filter(({ type }) => types.includes(type));
-  const [exifBlock] = filterBlocks('exif');
+  const [exifBlock] = filterByType(blocks, 'exif');
   const exif = exifBlock && readExif(file, exifBlock);
   const exifFields = exif?.fields ?? [];
-  const textFields = readTextBlocks(file, filterBlocks('xmp', 'text')).flatMap((block) =>
-    block.type === 'xmp' ? parseXmp(block.text) : block,
+  const textBlocks = readTextBlocks(file, filterByType(blocks, 'xmp', 'text'));
+  const xmpFields = parseXmp(
+    filterByType(textBlocks, 'xmp')
+      .map(({ text }) => text)
+      .join(''),
   );
-  const fields = [...exifFields, ...textFields].map(({ key = '', text }) => ({
-    key: key.toLowerCase(),
-    text,
-  }));
+  const fields = [...exifFields, ...xmpFields, ...filterByType(textBlocks, 'text')].map(
+    ({ key = '', text }) => ({
+      key: key.toLowerCase(),
+      text,
+    }),
+  );
 
   return {
     fields,
-    manifests: readManifests(joinRanges(file, filterBlocks('c2pa'))),
+    manifests: readManifests(joinRanges(file, filterByType(blocks, 'c2pa'))),
     hasExif: Boolean(exif),
     cameraName: getCameraName(exifFields),
     exposureSettingCount: exif?.exposureSettingCount ?? 0,

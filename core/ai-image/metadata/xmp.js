@@ -1,5 +1,5 @@
 // Scans tags instead of building a document, because a long packet arrives cut and so is not well-formed.
-const MAX_FIELD_COUNT = 1000;
+const MAX_NODE_COUNT = 2000;
 const OPENING_TAG = /<([\w.:-]+)(\s[^<>]*)?(?:>([^<]*)|$)/g;
 const ATTRIBUTE = /\s([\w.:-]+)=(?:"([^"]*)"|'([^']*)')/g;
 
@@ -14,15 +14,16 @@ function createField(qualifiedName, value) {
 export function parseXmp(packet) {
   const fields = [];
   let propertyName = '';
+  let nodeCount = 0;
   for (const [, tagName, attributes = '', content = ''] of packet.matchAll(OPENING_TAG)) {
     // rdf:Alt, rdf:Seq and rdf:li only wrap the values of the enclosing property.
     if (!tagName.startsWith('rdf:')) propertyName = tagName;
     if (content.trim()) fields.push(createField(propertyName, content));
     for (const [, name, doubleQuoted, singleQuoted] of attributes.matchAll(ATTRIBUTE)) {
       fields.push(createField(name === 'rdf:resource' ? propertyName : name, doubleQuoted ?? singleQuoted));
-      if (fields.length >= MAX_FIELD_COUNT) break;
+      if (++nodeCount >= MAX_NODE_COUNT) break;
     }
-    if (fields.length >= MAX_FIELD_COUNT) break;
+    if (++nodeCount >= MAX_NODE_COUNT) break;
   }
   return fields;
 }

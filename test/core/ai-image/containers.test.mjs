@@ -69,6 +69,17 @@ test('finds a mark after 27 MB of PNG pixels in a few small reads', async () => 
   expect(readBytes.mock.calls.reduce((sum, [, length]) => sum + length, 0)).toBeLessThan(10_000);
 });
 
+test('a C2PA store of many assertions takes a bounded number of reads', async () => {
+  const labels = Array.from({ length: 60 }, (_, index) => `c2pa.ingredient__${index}`);
+  const manifest = { assertions: Object.fromEntries(labels.map((label) => [label, {}])) };
+  const file = createImageFile(await encodeWithManifests(createImage(), 'png', Array(20).fill(manifest)));
+  const readBytes = jest.spyOn(file, 'readBytes');
+
+  await analyzeImage(file);
+
+  expect(readBytes.mock.calls.length).toBeLessThan(700);
+});
+
 test('compressed text is cut at 64 KB', () => {
   const bytes = deflateSync(Buffer.alloc(50_000_000, 'a'));
   const [block] = readTextBlocks(createImageFile(bytes), [
