@@ -1,13 +1,12 @@
 import { getBarcodeCategory } from '@wary/core/food';
-import { StyleSheet, View } from 'react-native';
 
 import { getText } from '../../locales';
-import { formatDate } from '../../utils/dates';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Card } from '../Card';
 import { GradeCard } from './GradeCard';
 import { NutritionCard } from './NutritionCard';
+import { ProductFootnotes } from './ProductFootnotes';
 import { ProductHeader } from './ProductHeader';
 import { SubstanceCard } from './SubstanceCard';
 
@@ -30,7 +29,6 @@ function FoodCards({ product }) {
 
 export function ProductDetails({ product }) {
   const category = getBarcodeCategory(product.barcode);
-  const footnotes = [product.credit, getText('food.lookedUpOn', { date: formatDate(product.fetchedAt) })];
 
   return (
     <>
@@ -40,18 +38,7 @@ export function ProductDetails({ product }) {
       ) : (
         <FoodCards product={product} />
       )}
-      <View style={styles.footnotes}>
-        {footnotes.filter(Boolean).map((footnote) => (
-          <AppText key={footnote} variant="hint" tone="secondary" selectable style={styles.footnote}>
-            {footnote}
-          </AppText>
-        ))}
-      </View>
+      <ProductFootnotes product={product} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footnotes: { gap: 4, paddingHorizontal: 12, paddingVertical: 4 },
-  footnote: { textAlign: 'center' },
-});

@@ -25,7 +25,7 @@ export default {
     periodical: 'This barcode belongs to a magazine or newspaper, so it has no food grades.',
     coupon: 'This barcode belongs to a coupon or a receipt, so it has no food grades.',
     shopLabel:
-      'This is a shop’s own label, as used for weighed goods. Only that shop can read it. Look for the maker’s barcode on the pack.',
+      'This is a shop’s own label, as used for weighed goods. Its number means something only to that shop. If the pack has another barcode, scan that one.',
   },
   nutriScore: {
     name: 'Nutri-Score',

@@ -23,8 +23,10 @@ const TEXT_FIELD_PARSERS = Object.entries({
   nova: (text) => selectAllowedValue(Number(text.replace(',', '.')), NOVA_GROUPS),
 });
 
-function parseTextField(text, parseText) {
-  if (isMissingValue(text)) return { value: null };
+function parseTextField(field, text, parseText) {
+  // "NAN" and "Unknown" can be real names.
+  const isName = field === 'name' || field === 'brand';
+  if (isName ? text === '' : isMissingValue(text)) return { value: null };
   return text.length > MAX_TEXT_LENGTH ? { cause: 'textTooLong' } : parseText(text);
 }
 
@@ -43,14 +45,18 @@ export function parseProductRow(fields, { decimalMark }) {
 
   for (const [field, parseText] of TEXT_FIELD_PARSERS) {
     if (fields[field] === undefined) continue;
-    const { value, cause } = parseTextField(cleanText(fields[field]), parseText);
+    const { value, cause } = parseTextField(field, cleanText(fields[field]), parseText);
     if (cause) problems.push({ cause, field, value: fields[field] });
     else values[field] = value;
   }
 
   const isFieldValid = (field) =>
     fields[field] !== undefined && !problems.some((problem) => problem.field === field);
-  if (NUTRIENTS.some(({ id }) => isFieldValid(id))) {
+  // One impossible nutrient usually means that all of them were scaled from a wrong serving size.
+  const hasImpossibleNutrient = problems.some(
+    ({ cause, field }) => cause === 'outOfRange' && field !== 'price',
+  );
+  if (!hasImpossibleNutrient && NUTRIENTS.some(({ id }) => isFieldValid(id))) {
     values.nutriments = Object.keys(nutriments).length > 0 ? nutriments : null;
   }
   // Stock lists write 0 for "no price".

@@ -1,6 +1,7 @@
 import { CsvError } from 'csv-parse';
 import { ConnectionError } from 'sequelize';
 
+import { MAX_RECORD_LENGTH } from './fileText.js';
 import { MAX_TEXT_LENGTH } from './productRow.js';
 
 const MAX_EXAMPLE_LENGTH = 60;
@@ -15,7 +16,7 @@ const CAUSE_DESCRIPTIONS = {
   checkDigit: 'barcode has a wrong check digit',
   noData: 'no product data besides the barcode',
   notANumber: 'not a number in the unit of its column',
-  outOfRange: 'number is negative or impossibly large',
+  outOfRange: 'number is negative or impossibly large; for a nutrient, the others in its row are dropped too',
   ambiguousNumber: 'number has two readings; pass --decimal-mark point or --decimal-mark comma',
   invalidGrade: 'not a Nutri-Score from A to E or a NOVA group from 1 to 4',
   invalidCurrency: 'price has no ISO 4217 code, such as EUR, in the currency column',
@@ -62,5 +63,8 @@ export function describeError(error) {
     return `${error.message}. Save the file as "CSV UTF-8", or pass --encoding (windows-1252 for Excel's "CSV", utf-16le for its "Unicode Text").`;
   }
   if (String(error.code).startsWith('Z_')) return `The gzip file is truncated or corrupt: ${error.message}`;
+  // split2's error has no code.
+  if (error.message === 'maximum buffer reached')
+    return `A line is longer than ${MAX_RECORD_LENGTH} characters.`;
   return error.message;
 }

@@ -48,6 +48,14 @@ describe('a found product', () => {
     expect(screen.getByText(/information, not medical advice/)).toBeOnTheScreen();
   });
 
+  test('opens the address in its credit line when that is pressed', async () => {
+    await showProduct({ credit: 'Data from Example (https://example.org/data), ODbL.' });
+
+    fireEvent.press(screen.getByRole('link'));
+
+    expect(services.externalApps.openUrl).toHaveBeenCalledWith('https://example.org/data');
+  });
+
   test('tells a missing nutrient from a zero', async () => {
     await showProduct({ nutriments: { salt: 0 } });
 

@@ -50,6 +50,7 @@ test.each([
   ['a JSON array', '[\n  {"code": "96385074"}\n]', 'one JSON object on each line'],
   ['text that is not UTF-8', Buffer.from(CSV, 'latin1'), '--encoding'],
   ['a truncated gzip file', gzipSync(CSV).subarray(0, 30), 'truncated or corrupt'],
+  ['a line over the length limit', 'x'.repeat(8_000_001), 'longer than 8000000'],
   ['an unclosed quote', 'barcode,name\n96385074,"Oats\n', 'Quote Not Closed'],
 ])('names the cause for %s', async (_description, content, expectedText) => {
   expect(await fixture.importFile(content).catch(describeError)).toContain(expectedText);

@@ -1,5 +1,5 @@
-import { setUpProductFixture } from './productFixture.mjs';
 import { generateBarcode } from '../../support/generateBarcode.mjs';
+import { setUpProductFixture } from './productFixture.mjs';
 
 const fixture = setUpProductFixture();
 
@@ -50,6 +50,18 @@ describe('a bad value', () => {
 
     expect([...(await fixture.importFile(content)).droppedValues.keys()]).toEqual(['textTooLong']);
   });
+});
+
+test('one impossible nutrient drops the others in its row', async () => {
+  await fixture.importFile('barcode,name,energy-kcal_100g,proteins_100g\n96385074,Oats,4590,51\n');
+
+  expect(await fixture.selectRows()).toMatchObject([{ nutriments: null }]);
+});
+
+test('a brand that looks like a missing value is kept', async () => {
+  await fixture.importFile('barcode,brand\n96385074,NAN\n');
+
+  expect(await fixture.selectRows()).toMatchObject([{ brand: 'NAN' }]);
 });
 
 test('zero is stored and an empty cell is not', async () => {
