@@ -12,7 +12,7 @@ export default function AboutScreen() {
       <View style={styles.identity}>
         <Image
           source={require('../assets/images/icon.png')}
-          alt={getText('common.appName')}
+          accessibilityLabel={getText('common.appName')}
           style={styles.icon}
         />
         <AppText variant="display">{getText('common.appName')}</AppText>
