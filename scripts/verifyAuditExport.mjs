@@ -15,7 +15,7 @@ async function verifyFile(filePath) {
     console.log(`Chain break at entry ${firstBreak.seq}: ${firstBreak.reason}`);
     return EXIT_CODES.broken;
   }
-  console.log(`Intact: ${entryCount} entries, head ${headHash}`);
+  console.log(`Intact through entry ${entryCount}, head ${headHash}`);
   return EXIT_CODES.intact;
 }
 

@@ -7,8 +7,8 @@ import { recognisePhi } from './recognise.js';
 // One length for every value, so that the mask reveals nothing.
 const MASK = '••••••';
 
-// Every identifier and date has four digits. Names, health records and encoded text have one of the markers.
-const FOUR_DIGITS = /^(?:[^\d\uff10-\uff19]*[\d\uff10-\uff19]){4}/;
+// Even "2 Nov 03" has three digits. Names, health records and encoded text have one of the markers.
+const THREE_DIGITS = /^(?:[^\d\uff10-\uff19]*[\d\uff10-\uff19]){3}/;
 const DIGITLESS_MARKERS = [
   'patient',
   'pt:',
@@ -27,7 +27,7 @@ const REPEATED_DIGIT_COUNT = 6;
 const EXCERPT_DIGIT_COUNT = 4;
 
 function mayHoldPhi(text) {
-  if (FOUR_DIGITS.test(text)) return true;
+  if (THREE_DIGITS.test(text)) return true;
   const lowerCaseText = text.toLowerCase();
   return DIGITLESS_MARKERS.some((marker) => lowerCaseText.includes(marker));
 }

@@ -42,8 +42,9 @@ export const LABEL_RULES = [
     evidence: 'none',
     readValue: readIdentifier,
     labels: 'm r n, mrns, patient mrn, hrn, uhid, empi, pat id, chart number, chart no, chart #',
-    idLabels: `mrn, m r, emr, ehr, mpi, medical record, medical rec, med record, med rec, health record,
-      unit record, patient record, patient account, patient acct, patient, inpatient, outpatient, pt`,
+    idLabels: `mrn, m r, emr, ehr, mpi, medical record, medical records, medical rec, med record, med rec,
+      health record, unit record, patient record, patient account,
+      patient acct, patient, inpatient, outpatient, pt`,
   },
   {
     kind: 'mrn',

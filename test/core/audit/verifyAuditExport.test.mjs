@@ -88,7 +88,7 @@ describe('the command', () => {
 
     expect(runScript(`\ufeff${serializeExport(trail).replaceAll('\n', '\r\n')}`)).toMatchObject({
       status: 0,
-      stdout: `Intact: 3 entries, head ${trail.anchor.hash}\n`,
+      stdout: `Intact through entry 3, head ${trail.anchor.hash}\n`,
     });
   });
 

@@ -87,6 +87,7 @@ describe('maskPhi', () => {
     ['SSN 123-\u200b45-67\u200d89', 'SSN ••••••'],
     ['https://ehr.com/?mrn=4829173&email=ana@ehr.com', 'https://ehr.com/?mrn=••••••&email=••••••'],
     [`https://ehr.example/?t=${btoa('{"mrn":"48291730"}')}`, 'https://ehr.example/?t=••••••'],
+    ['DOB 2 Nov 03', 'DOB ••••••'],
     ['SSN ***-**-6789', 'SSN ***-**-••••••'],
     ['Name: Ana Souza DOB 1/2/60', 'Name: •••••• DOB ••••••'],
     ['MRN 4829173|Allergy: Penicillin, Latex', 'MRN ••••••|Allergy: Penicillin, Latex'],
