@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { getText } from '../../locales';
 import { Banner } from '../Banner';
@@ -13,7 +13,7 @@ const APPEARANCE_BY_OUTCOME = new Map([
 ]);
 
 /** Explains the `outcome` of a purchase or restore. A success or a cancellation renders nothing. */
-export function StoreNotice({ outcome }) {
+export function StoreNotice({ outcome, style }) {
   const appearance = APPEARANCE_BY_OUTCOME.get(outcome);
   const { title, message } = appearance ? getText(`pro.notices.${outcome}`) : {};
 
@@ -21,5 +21,10 @@ export function StoreNotice({ outcome }) {
     if (title) AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
-  return appearance ? <Banner {...appearance} title={title} message={message} /> : null;
+  if (!appearance) return null;
+  return (
+    <View style={style}>
+      <Banner {...appearance} title={title} message={message} />
+    </View>
+  );
 }

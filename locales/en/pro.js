@@ -15,7 +15,7 @@ export default {
     browserUses:
       'You’ve used today’s %{limit} free safe browser visits, so this link wasn’t opened. They come back at midnight.',
     clinical: 'Clinical mode is part of Wary Pro.',
-    upgrade: 'Check as much as you like, with no daily limits.',
+    upgrade: 'Check as much as you like, every day.',
     changePlan: 'Both plans include everything. Choose how often you pay.',
   },
   benefits: {
@@ -86,7 +86,7 @@ export default {
     firstCharge: 'First payment on %{date}.',
     renews: 'Renews on %{date}.',
     ends: 'Ends on %{date}.',
-    provisional: 'Wary is still confirming your subscription. Until then, Pro is on through %{date}.',
+    provisional: 'Wary is still confirming your subscription. Meanwhile, Pro is on until %{date}.',
     changePlan: 'Change plan',
     manage: 'Manage subscription',
     restore: 'Restore purchases',
