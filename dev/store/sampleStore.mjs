@@ -2,9 +2,9 @@ import { createAccount, startPeriod } from './storeAccount.mjs';
 
 /** The choices for each behaviour of the store. The first is the default. */
 export const BEHAVIOUR_CHOICES = {
-  purchase: ['success', 'cancelled', 'pending', 'failed'],
+  purchase: ['success', 'cancelled', 'pending', 'failed', 'forged'],
   trial: ['eligible', 'ineligible'],
-  store: ['available', 'unavailable'],
+  store: ['available', 'slow', 'unavailable'],
   verification: ['available', 'outage'],
 };
 

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Router } from 'express';
 
 import { PRODUCTS, hasActiveSubscription } from './storeAccount.mjs';
 
+const SLOW_REPLY_MS = 3000;
+const FORGED_TRANSACTION = { id: '0', isVerified: true, jwsRepresentation: 'not.signed.receipt' };
 const INTRODUCTORY_OFFER = { isFreeTrial: true, period: 'P1W' };
 
 /** The routes that dev/stand-ins/storeKit.js calls. Replies have the shapes of the native module. */
@@ -21,7 +24,8 @@ export function createStoreKitRouter({ store, signer }) {
 
   router.post('/accounts', (_request, response) => response.json({ accountId: randomUUID() }));
 
-  router.use('/accounts/:accountId', (request, response, next) => {
+  router.use('/accounts/:accountId', async (request, response, next) => {
+    if (store.behaviour.store === 'slow') await sleep(SLOW_REPLY_MS);
     if (store.behaviour.store === 'unavailable') return response.status(503).json({ code: 'ERR_NETWORK' });
     response.locals.account = store.getAccount(request.params.accountId);
     return next();
@@ -49,6 +53,7 @@ export function createStoreKitRouter({ store, signer }) {
     const outcome = store.behaviour.purchase;
     if (outcome === 'cancelled') return response.json({ status: 'userCancelled' });
     if (outcome === 'failed') return response.status(402).json({ code: 'ERR_STOREKIT' });
+    if (outcome === 'forged') return response.json({ status: 'success', transaction: FORGED_TRANSACTION });
     if (outcome === 'pending') {
       account.pendingProductId = productId;
       return response.json({ status: 'pending' });

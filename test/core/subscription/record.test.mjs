@@ -7,7 +7,7 @@ import {
   applyVerificationFailure,
   getCurrentEntitlement,
 } from '@wary/core/subscription';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const HOUR_MS = 60 * 60 * 1000;
 const DAY_MS = 24 * HOUR_MS;
