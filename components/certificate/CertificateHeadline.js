@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 6,
   },
-  texts: { flexShrink: 1, maxWidth: '100%' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -14,7 +14,7 @@ export default {
   validCaveat: 'A valid certificate keeps the connection private. It doesn’t make a site honest.',
   noOrganization: {
     title: 'No organization named',
-    message: 'That’s normal: most sites name none.',
+    message: 'That’s normal for most sites.',
   },
   checking: {
     title: 'Checking the certificate…',

@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals';
 import { once } from 'node:events';
+import net from 'node:net';
 
 import { startHttpServer } from '../../../dev/listen.mjs';
 import { SAMPLE_ADDRESSES, createConnector, createResolver } from '../../../dev/pki/loopbackNetwork.mjs';
@@ -68,6 +69,21 @@ test.each([
   ['does not speak TLS', PLAIN_HTTP_ADDRESS],
 ])('the next address is tried when the first %s', async (_description, deadAddress) => {
   await expect(readCertificate(() => [deadAddress, healthy])).resolves.toMatchObject({ valid: true });
+});
+
+test('the next address is tried when the first never accepts the connection', async () => {
+  // A lookup that never calls back keeps the socket connecting, as dropped packets would.
+  connectSocket.mockReturnValueOnce(
+    net.connect({ host: 'localhost', port: httpServer.port, lookup: () => {} }),
+  );
+
+  await expect(readCertificate(() => [silent, healthy])).resolves.toMatchObject({ valid: true });
+});
+
+test('a site that demands a client certificate is still read', async () => {
+  network.servers.healthy.requestCert = true;
+
+  await expect(readCertificate(() => [healthy])).resolves.toMatchObject({ valid: true });
 });
 
 test('the lookup fails when every address fails', async () => {
