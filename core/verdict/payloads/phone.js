@@ -9,11 +9,13 @@ const DIAL_STRING = /^[\s+*#(]*\d[\dA-Zpwx +*#(),./-]*(?:;[\w=+*#.;,-]*)?$/;
 // GSM registration and activation (21, 61, 62, 67, 002, 004), Jio's codes, then North American ones.
 const CALL_FORWARDING = /^(?:\*{1,2}(?:21|6[127]|00[24]|40[1359])[*#]|\*(?:68|7[12]|9[02])#?\+?\d{7}|72#)/;
 const FACTORY_RESET = /^(?:\*2767\*3855#|(?:\*#){1,2}7780#)/;
-const SERVICE_CODE = /^\d{0,4}[*#]/;
+const SERVICE_CODE = /^(?:\d{0,4}[*#]|\+?\d+\*[\d*]*#)/;
 
 /** What dialling `number` does: 'ordinary', 'serviceCode', 'callForwarding' or 'factoryReset'. */
 export function getDialEffect(number) {
-  const keys = decodePercentEscapes(number).replace(/[^\d*#+,;]/g, '');
+  const keys = decodePercentEscapes(number)
+    .replace(/[^\d*#+,;]/g, '')
+    .replace(/^[+,;]+(?=[*#])/, '');
   if (FACTORY_RESET.test(keys)) return 'factoryReset';
   if (!SERVICE_CODE.test(keys)) return 'ordinary';
   return CALL_FORWARDING.test(keys) ? 'callForwarding' : 'serviceCode';

@@ -1,5 +1,5 @@
 import { MAX_PAYLOAD_LENGTH, judge, parseLink } from '@wary/core/verdict';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { decodePercentEscapes } from '../../../core/verdict/percentEncoding.js';
 import { CODE_CASES } from './support/codeCases.mjs';

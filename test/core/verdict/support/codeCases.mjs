@@ -141,6 +141,7 @@ const CASES_BY_VERDICT = {
     [createVCard('TEL:**21*2025550123#'), 'vcard', 'callForwarding'],
     ['tel:**21*2025550123%23', 'serviceCode', 'callForwarding'],
     ['tel:%2A%2A004*2025550123%23', 'serviceCode', 'callForwarding'],
+    ['tel:+**21*2025550123%23', 'serviceCode', 'callForwarding'],
     ['tel:*72 202 555 0123', 'serviceCode', 'callForwarding'],
     ['*61*2025550123#', 'serviceCode', 'callForwarding'],
     ['tel:*2767*3855%23', 'serviceCode', 'factoryReset'],
