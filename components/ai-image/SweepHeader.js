@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { Layout } from '../../constants/Layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { getText } from '../../locales';
 import { Banner } from '../Banner';
@@ -34,12 +35,19 @@ function VerdictFilter({ results: { verdictCounts, totalCount, selectedVerdict, 
     ),
   ];
   return (
-    <ChoiceChips
-      label={getText('aiImage.sweep.filterLabel')}
-      options={options}
-      selectedValue={selectedVerdict}
-      onSelect={selectVerdict}
-    />
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.filter}
+      contentContainerStyle={styles.filterContent}
+    >
+      <ChoiceChips
+        label={getText('aiImage.sweep.filterLabel')}
+        options={options}
+        selectedValue={selectedVerdict}
+        onSelect={selectVerdict}
+      />
+    </ScrollView>
   );
 }
 
@@ -59,5 +67,7 @@ export function SweepHeader({ sweep, results }) {
 }
 
 const styles = StyleSheet.create({
+  filter: { marginHorizontal: -Layout.screenPadding },
+  filterContent: { paddingHorizontal: Layout.screenPadding },
   bannerButton: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -10 },
 });

@@ -86,18 +86,18 @@ export default {
     },
     noise: {
       title: 'Noise',
-      high: 'The middle is smooth, as in AI images and many phone photos.',
-      low: 'The middle has fine grain or texture.',
+      high: 'The centre is smooth, as in AI images and many phone photos.',
+      low: 'The centre has fine grain or texture.',
     },
     edges: {
       title: 'Edge sharpness',
-      high: 'The middle has many crisp edges.',
-      low: 'The middle has soft or few edges.',
+      high: 'The centre has many crisp edges.',
+      low: 'The centre has soft or few edges.',
     },
     color: {
       title: 'Colour',
-      high: 'The middle has vivid colours, which AI images often do.',
-      low: 'The middle has moderate or muted colours.',
+      high: 'The centre has vivid colours, as many AI images do.',
+      low: 'The centre has moderate or muted colours.',
     },
     format: {
       title: 'File format',
@@ -153,7 +153,7 @@ export default {
     choosePhotos: 'Choose photos',
     filterLabel: 'Filter results',
     all: 'All',
-    filter: '%{label} %{count}',
+    filter: '%{label} (%{count})',
     noMatches: { title: 'No photos with this result', message: 'Choose All to see every result.' },
     clear: 'Clear results',
     confirmClear: {

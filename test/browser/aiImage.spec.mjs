@@ -81,7 +81,7 @@ test.describe('Library Sweep', () => {
   test('a filtered tile opens its result after a restart', async ({ app, page }) => {
     await completeSweep(app);
     await page.reload();
-    await page.getByRole('radio', { name: 'Likely real 4' }).click();
+    await page.getByRole('radio', { name: 'Likely real (4)' }).click();
     await expect(page.getByTestId('ai-result-tile')).toHaveCount(4);
     await page.getByTestId('ai-result-tile').first().click();
 
