@@ -24,33 +24,39 @@ export function createLookupLimiter(concurrency) {
   const runningJobs = new Set();
   const stalledJobs = new Set();
   let queuedJobs = [];
+  let pendingDispatch = null;
 
-  function startNewestJob() {
-    if (runningJobs.size >= concurrency || queuedJobs.length === 0) return;
+  // One job starts in each turn of the event loop, so that a burst of handshakes does not delay cached replies.
+  function scheduleDispatch() {
+    pendingDispatch ??= setImmediate(dispatchNewestJob);
+  }
+
+  function dispatchNewestJob() {
+    pendingDispatch = null;
+    if (queuedJobs.length === 0) return;
+    if (runningJobs.size >= concurrency) {
+      const [oldestStalledJob] = stalledJobs;
+      if (oldestStalledJob) abortJob(oldestStalledJob, 503, 'server_busy');
+      return;
+    }
+
     const job = queuedJobs.pop();
     runningJobs.add(job);
     job.stallTimer = setTimeout(markStalled, STALL_THRESHOLD_MS, job);
     job.onSlotAcquired();
-  }
-
-  function preemptOldestStalledJob() {
-    const [job] = stalledJobs;
-    if (!job || queuedJobs.length === 0) return;
-    abortJob(job, 503, 'server_busy');
-    removeJob(job);
+    scheduleDispatch();
   }
 
   function markStalled(job) {
     stalledJobs.add(job);
-    preemptOldestStalledJob();
+    scheduleDispatch();
   }
 
   function addJob(job) {
     queuedJobs.push(job);
-    startNewestJob();
-    preemptOldestStalledJob();
-    if (queuedJobs.length > concurrency * QUEUED_JOBS_PER_SLOT)
-      abortJob(queuedJobs.shift(), 503, 'server_busy');
+    const isOverflowing = runningJobs.size + queuedJobs.length > concurrency * (1 + QUEUED_JOBS_PER_SLOT);
+    if (isOverflowing) abortJob(queuedJobs.shift(), 503, 'server_busy');
+    scheduleDispatch();
   }
 
   function removeJob(job) {
@@ -58,7 +64,7 @@ export function createLookupLimiter(concurrency) {
     stalledJobs.delete(job);
     runningJobs.delete(job);
     queuedJobs = queuedJobs.filter((queuedJob) => queuedJob !== job);
-    startNewestJob();
+    scheduleDispatch();
   }
 
   return async function runLookup(lookup) {

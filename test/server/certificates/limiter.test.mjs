@@ -47,43 +47,50 @@ test('lookups beyond the concurrency wait for a slot, newest first', async () =>
 
   await jest.advanceTimersByTimeAsync(150);
 
-  expect(getStates(lookups)).toEqual(['completed', 'completed', 'queued', 'running', 'running']);
+  expect(getStates(lookups)).toEqual(['queued', 'running', 'running', 'completed', 'completed']);
 });
 
 test('the oldest queued lookup is refused when the queue overflows', async () => {
   const lookups = startLookups(createLookupLimiter(1), 10);
 
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(10);
 
-  expect(getStates(lookups)).toEqual(['running', 'server_busy', ...Array(8).fill('queued')]);
+  expect(getStates(lookups)).toEqual(['server_busy', ...Array(8).fill('queued'), 'running']);
 });
 
-test('a queued lookup preempts one lookup after that has stalled for 1 s', async () => {
-  const runLookup = createLookupLimiter(2);
-  const lookups = [...startLookups(runLookup, 2), startLookup(runLookup, 100)];
+test('a queued lookup preempts one lookup only after that has stalled for 1 s', async () => {
+  const runLookup = createLookupLimiter(1);
+  const silentLookup = startLookup(runLookup);
+  await jest.advanceTimersByTimeAsync(500);
+  const lookups = [silentLookup, startLookup(runLookup)];
 
-  await jest.advanceTimersByTimeAsync(1100);
+  await jest.advanceTimersByTimeAsync(490);
+  expect(getStates(lookups)).toEqual(['running', 'queued']);
 
-  expect(getStates(lookups)).toEqual(['server_busy', 'running', 'completed']);
+  await jest.advanceTimersByTimeAsync(20);
+  expect(getStates(lookups)).toEqual(['server_busy', 'running']);
 });
 
-test('a new lookup preempts the oldest stalled lookup at once', async () => {
+test('a new lookup preempts the oldest stalled lookup at once, and no other', async () => {
   const runLookup = createLookupLimiter(2);
-  const stalledLookups = startLookups(runLookup, 2);
+  const olderLookup = startLookup(runLookup);
+  await jest.advanceTimersByTimeAsync(100);
+  const newerLookup = startLookup(runLookup);
   await jest.advanceTimersByTimeAsync(2000);
 
-  const newLookup = startLookup(runLookup, 100);
-  await jest.advanceTimersByTimeAsync(100);
+  const newestLookup = startLookup(runLookup);
+  await jest.advanceTimersByTimeAsync(10);
 
-  expect(getStates([...stalledLookups, newLookup])).toEqual(['server_busy', 'running', 'completed']);
+  expect(getStates([olderLookup, newerLookup, newestLookup])).toEqual(['server_busy', 'running', 'running']);
 });
 
 test('a healthy lookup behind 500 silent ones waits 1 s at most', async () => {
   const runLookup = createLookupLimiter(64);
   startLookups(runLookup, 500);
-  const healthyLookup = startLookup(runLookup, 100);
+  await jest.advanceTimersByTimeAsync(100);
 
-  await jest.advanceTimersByTimeAsync(1100);
+  const healthyLookup = startLookup(runLookup, 50);
+  await jest.advanceTimersByTimeAsync(1050);
 
   expect(healthyLookup.state).toBe('completed');
 });
@@ -97,6 +104,7 @@ test('time in the queue counts toward the timeout', async () => {
 });
 
 test('a failed lookup frees its slot', async () => {
+  jest.useRealTimers();
   const runLookup = createLookupLimiter(1);
 
   await expect(runLookup(() => Promise.reject(new Error('Reset')))).rejects.toThrow('Reset');
