@@ -72,24 +72,23 @@ function InvalidState({ certificate }) {
   );
 }
 
-function NotVerifiedState({ icon, textKey, params }) {
+function NotVerifiedState({ icon, title, message }) {
   return (
     <>
       <CertificateHeadline
         leading={<IconTile name={icon} tone="neutral" />}
-        title={getText(`${textKey}.title`)}
+        title={title}
         chip={<Chip label={getText('certificate.chips.notVerified')} icon="help-circle" tone="neutral" />}
       />
-      <AppText>{getText(`${textKey}.message`, params)}</AppText>
+      <AppText>{message}</AppText>
     </>
   );
 }
 
 function CertificateState({ link, certificate, isChecking, isVerdictSafe, onRecheck }) {
   if (!link.certificateHost) {
-    const { reason, params } = getUnsentReason(link);
     return (
-      <NotVerifiedState icon="eye-off-outline" textKey={`certificate.unsent.${reason}`} params={params} />
+      <NotVerifiedState icon="eye-off-outline" {...getText(`certificate.unsent.${getUnsentReason(link)}`)} />
     );
   }
   if (certificate?.valid) return <ValidState certificate={certificate} isVerdictSafe={isVerdictSafe} />;
@@ -98,7 +97,7 @@ function CertificateState({ link, certificate, isChecking, isVerdictSafe, onRech
 
   return (
     <>
-      <NotVerifiedState icon="cloud-offline-outline" textKey="certificate.unread" />
+      <NotVerifiedState icon="cloud-offline-outline" {...getText('certificate.unread')} />
       <Button label={getText('certificate.recheck')} icon="refresh" variant="secondary" onPress={onRecheck} />
     </>
   );

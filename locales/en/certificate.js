@@ -47,24 +47,24 @@ export default {
     },
   },
   unsent: {
-    privateNetwork: {
+    privateHost: {
       title: 'Private address',
-      message:
-        'This address only works inside a home or office network. Wary never sends those to its server.',
+      message: 'This isn’t the name of a public site, so Wary didn’t send it to its server.',
     },
-    numericAddress: {
+    numericHost: {
       title: 'Numeric address',
       message: 'This link has a number in place of a site name. Wary never sends those to its server.',
     },
-    otherPort: {
+    unusualPort: {
       title: 'Unusual port',
-      message: 'This link connects on port %{port}. Wary reads certificates only on the standard port.',
+      message:
+        'This link has a port number after the site’s name. Wary reads certificates only on the standard port.',
     },
-    healthInformation: {
+    personalData: {
       title: 'Kept private',
       message: 'This address may hold health information, so Wary didn’t send it to its server.',
     },
-    tooManyHosts: {
+    hostLimit: {
       title: 'Too many sites',
       message: 'This code links to more sites than Wary checks at once. Paste this link alone to check it.',
     },

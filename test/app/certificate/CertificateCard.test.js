@@ -116,10 +116,10 @@ test('showsHost names the host', async () => {
 
 describe('a host that is never sent', () => {
   test.each([
-    ['https://example.com:8443/', /port 8443/],
+    ['https://example.com:8443/', 'Unusual port'],
     ['https://93.184.215.14/', 'Numeric address'],
     ['https://[2606:2800::1]/', 'Numeric address'],
-    ['http://192.168.1.1:8080/', 'Private address'],
+    ['http://192.168.1.1:8080/', 'Numeric address'],
     ['https://printer.local/', 'Private address'],
     [PHI_PAYLOAD, 'Kept private'],
   ])('%s is not verified, with its reason and no button', async (payload, expectedText) => {
