@@ -1,4 +1,5 @@
 import { decode as decodeBase64, isValid as isValidBase64 } from 'js-base64';
+import { decodePercentEscapes } from './percentEncoding.js';
 
 const MAX_DECODING_DEPTH = 3;
 
@@ -16,16 +17,6 @@ const PROOFPOINT_URL = /^https?-3A__/;
 const AMP_HOST = /(?:^|\.)(?:google\.[a-z.]{2,6}|bing\.com|ampproject\.org|bing-amp\.com)$/;
 const AMP_PATH = /^\/(?:amp|[cv])\/(?:s\/)?(.+)/;
 const EMBEDDED_URL = /https?(?::|%(?:25)*3a)(?:\/|%(?:25)*2f).*/i;
-
-function decodePercentEscapes(text) {
-  return text.replace(/(?:%[0-9a-f]{2})+/gi, (escapes) => {
-    try {
-      return decodeURIComponent(escapes);
-    } catch {
-      return escapes;
-    }
-  });
-}
 
 function decodeOneLayer(value) {
   if (PROOFPOINT_URL.test(value)) return value.replace(/-/g, '%').replace(/_/g, '/');

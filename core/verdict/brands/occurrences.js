@@ -1,0 +1,50 @@
+import { KEYWORDS } from './catalog.js';
+import { alignKeyword, getSkeleton } from './skeleton.js';
+
+const PREFIX_LENGTH = 3;
+
+const ENTRIES_BY_PREFIX = new Map();
+for (const keyword of KEYWORDS) {
+  const skeleton = getSkeleton(keyword.text);
+  const prefix = skeleton.slice(0, PREFIX_LENGTH);
+  if (!ENTRIES_BY_PREFIX.has(prefix)) ENTRIES_BY_PREFIX.set(prefix, []);
+  ENTRIES_BY_PREFIX.get(prefix).push({ keyword, skeleton });
+}
+
+function listCharacterIndexes(text) {
+  return text.split('').flatMap((character, index) => (character === '.' || character === '-' ? [] : index));
+}
+
+/**
+ * Finds every brand keyword in `text`, also when it is disguised or broken up by hyphens and dots.
+ * Each occurrence is `{ keyword, start, end, substitutions }`, the longest keywords first.
+ */
+export function findOccurrences(text) {
+  const joinedText = text.replace(/[.-]/g, '');
+  const skeleton = getSkeleton(joinedText);
+  const occurrences = [];
+  let indexes = null;
+  let offset = 0;
+
+  for (let start = 0; start < joinedText.length; start += 1) {
+    for (const entry of ENTRIES_BY_PREFIX.get(skeleton.slice(offset, offset + PREFIX_LENGTH)) ?? []) {
+      if (!skeleton.startsWith(entry.skeleton, offset)) continue;
+      const alignment = alignKeyword(joinedText, start, entry.keyword.text);
+      if (!alignment) continue;
+      indexes ??= listCharacterIndexes(text);
+      occurrences.push({
+        keyword: entry.keyword,
+        start: indexes[start],
+        end: indexes[alignment.end - 1] + 1,
+        substitutions: alignment.substitutions.map((item) => ({ ...item, index: indexes[item.index] })),
+      });
+    }
+    offset += getSkeleton(joinedText[start]).length;
+  }
+  return occurrences.sort((first, second) => second.keyword.text.length - first.keyword.text.length);
+}
+
+/** The length of the longest keyword of an often imitated brand in `text`, or 0. */
+export function measureLongestKeyword(text) {
+  return findOccurrences(text).find(({ keyword }) => keyword.brand.isImitated)?.keyword.text.length ?? 0;
+}

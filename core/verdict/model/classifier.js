@@ -1,0 +1,51 @@
+// A classifier is `{ weights, weightStep, trees }`. Its first stage sums logistic weights over each group of
+// hashed n-grams. Its second stage, boosted oblivious trees, reads those sums beside the plain measures.
+
+// A weight is one printable character, so that the table is read in place and costs nothing at load.
+export const ZERO_WEIGHT_CODE = 79;
+export const MAX_WEIGHT_LEVEL = 47;
+export const LEAF_SCALE = 1000;
+
+const HARMLESS_PATH_SCORE = -0.5;
+const PATH_WEIGHT = 1.2;
+
+export function getBucket(hash, bucketCount) {
+  return (hash >>> 0) % bucketCount;
+}
+
+export function createTreeInputs(groupSums, measures) {
+  return [groupSums.reduce((total, sum) => total + sum)].concat(groupSums, measures);
+}
+
+/** Every level of an oblivious tree asks one question, so the answers spell the index of the leaf. */
+export function scoreTrees(trees, inputs) {
+  let score = 0;
+  for (const { inputIndexes, thresholds, leaves } of trees) {
+    let leafIndex = 0;
+    for (let level = 0; level < thresholds.length; level += 1) {
+      leafIndex = leafIndex * 2 + (inputs[inputIndexes[level]] > thresholds[level] ? 1 : 0);
+    }
+    score += leaves[leafIndex];
+  }
+  return score / LEAF_SCALE;
+}
+
+function sumWeightLevels(weights, hashes) {
+  let sum = 0;
+  for (const hash of hashes) {
+    const level = weights.charCodeAt(getBucket(hash, weights.length)) - ZERO_WEIGHT_CODE;
+    sum += level * Math.abs(level);
+  }
+  return sum;
+}
+
+/** The log-odds that `features` belong to a phishing link. */
+export function scoreFeatures({ weights, weightStep, trees }, { hashGroups, measures }) {
+  const groupSums = hashGroups.map((hashes) => sumWeightLevels(weights, hashes) * weightStep);
+  return scoreTrees(trees, createTreeInputs(groupSums, measures));
+}
+
+/** A path can only add risk, so that a harmless one neither hides a bad host nor moves a verdict. */
+export function combineScores(hostScore, pathScore) {
+  return hostScore + PATH_WEIGHT * Math.max(0, pathScore - HARMLESS_PATH_SCORE);
+}

@@ -1,0 +1,63 @@
+import { findAccountWords, findChargeWords, findPayingWords, isLurePhrase } from '../address/words.js';
+import { measureLongestKeyword } from '../brands/occurrences.js';
+import { foldToAscii } from '../brands/skeleton.js';
+import { ORDINARY_SUBDOMAINS } from '../lists/subdomains.js';
+import { hashText } from './hash.js';
+import { hashGrams } from './nGrams.js';
+import { countMatches, measureText } from './textMeasures.js';
+
+const YEAR = /^20\d\d$/;
+
+function getShape(text) {
+  return text
+    .replace(/[b-df-hj-np-tv-z]/g, 'c')
+    .replace(/[aeiou]/g, 'v')
+    .replace(/\d/g, '0');
+}
+
+function hashLabel(text, namespace, wordHashes) {
+  if (text === '') return [];
+  return hashGrams(text, namespace, 1, 5).concat(
+    hashGrams(getShape(text), `${namespace} shape`, 2, 5),
+    wordHashes,
+  );
+}
+
+/** Punycode looks random, so accented names are read as plain letters and other alphabets are left out. */
+function listReadableLabels({ displayLabels }) {
+  return foldToAscii(displayLabels.replace(/[^\0-\u024f\u1e00-\u1eff]/g, '')).split('.');
+}
+
+export function extractHostFeatures(site) {
+  const labels = listReadableLabels(site);
+  const name = labels.pop();
+  const subdomain = labels.filter((label) => !ORDINARY_SUBDOMAINS.has(label) && !YEAR.test(label)).join('.');
+  const text = `${subdomain}.${name}`;
+  const nameText = measureText(name);
+  const subdomainText = measureText(subdomain);
+
+  return {
+    hashGroups: [
+      hashLabel(name, 'name', nameText.wordHashes),
+      // Longer n-grams mean the same in a subdomain as in a name, so they also share the name's weights.
+      hashLabel(subdomain, 'subdomain', subdomainText.wordHashes).concat(hashGrams(subdomain, 'name', 4, 5)),
+      [
+        `suffix ${site.suffix}`,
+        `ending ${site.ending}`,
+        `ending length ${Math.min(site.ending.length, 4)}`,
+      ].map(hashText),
+    ],
+    measures: [
+      ...nameText.measures,
+      ...subdomainText.measures,
+      countMatches(subdomain, /[^.]+/g),
+      Number(site.ending.length === 2),
+      Number(site.suffix === 'com'),
+      Number(site.platform !== null),
+      findAccountWords(text).length,
+      findChargeWords(name).length + findPayingWords(name).length,
+      text.split(/[^a-z]+/).filter(isLurePhrase).length,
+      measureLongestKeyword(text),
+    ],
+  };
+}

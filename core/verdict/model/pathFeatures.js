@@ -1,0 +1,43 @@
+import { findAccountWords } from '../address/words.js';
+import { measureLongestKeyword } from '../brands/occurrences.js';
+import { hashText } from './hash.js';
+import { hashGrams } from './nGrams.js';
+import { countMatches, measureText } from './textMeasures.js';
+
+const MAX_TEXT_LENGTH = 100;
+const EMAIL_ADDRESS = /[\w.+-]*(?:@|%40)[\w.-]+/g;
+const NON_ASCII_ESCAPES = /(?:%[89a-f][\da-f])+/gi;
+
+/** The features of everything after the host, or null when there is nothing. */
+export function extractPathFeatures({ resource, domain }) {
+  const text = resource
+    .replace(NON_ASCII_ESCAPES, '%')
+    .slice(0, MAX_TEXT_LENGTH)
+    .replace(EMAIL_ADDRESS, '@')
+    .replace(/\/(?=[?#]|$)/, '');
+  if (text === '') return null;
+
+  const lowerCaseText = text.toLowerCase();
+  const shape = text.replace(/[a-z]/g, 'a').replace(/[A-Z]/g, 'A').replace(/\d/g, '0');
+  const outline = shape.replace(/(.)\1+/g, '$1');
+  return {
+    hashGroups: [
+      hashGrams(lowerCaseText, 'path', 2, 5),
+      hashGrams(shape, 'shape', 4, 5),
+      [outline, ...lowerCaseText.split(/[^a-z\d]+/)].map(hashText),
+    ],
+    measures: [
+      ...measureText(lowerCaseText).measures,
+      countMatches(text, /\//g),
+      countMatches(text, /[A-Z]/g),
+      countMatches(text, /[a-z][A-Z]/g),
+      countMatches(text, /=/g),
+      countMatches(text, /\./g),
+      countMatches(lowerCaseText, /\.php/g),
+      findAccountWords(lowerCaseText).length,
+      measureLongestKeyword(lowerCaseText),
+      // A bare code after a very short domain is an unlisted shortener.
+      domain.length,
+    ],
+  };
+}

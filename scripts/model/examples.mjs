@@ -1,0 +1,45 @@
+import { parseLink } from '../../core/verdict/link.js';
+import { extractHostFeatures } from '../../core/verdict/model/hostFeatures.js';
+import { extractPathFeatures } from '../../core/verdict/model/pathFeatures.js';
+import { createHarmlessPath } from './harmlessPaths.mjs';
+import { createRow, overlapsKnownDomains } from './labelledLinks.mjs';
+
+const HARMLESS_PATH_COUNT = 8000;
+// Chains and public bodies outnumber small businesses in the data, but not among unknown sites.
+const DIRECTORY_WEIGHT = 0.3;
+
+function createExample({ isPhishing, fold }, features, weight) {
+  return { features, weight, fold, label: Number(isPhishing) };
+}
+
+export function createHostExamples(rows) {
+  const ownedRows = rows.filter(({ site }) => site.labels && !site.publicationKind && !site.redirectorKind);
+  const hostRows = [...new Map(ownedRows.toReversed().map((row) => [row.site.host, row])).values()];
+
+  const hostCountByName = new Map();
+  for (const { site } of hostRows) hostCountByName.set(site.name, (hostCountByName.get(site.name) ?? 0) + 1);
+
+  return hostRows.map((row) => {
+    const sourceWeight = overlapsKnownDomains(row.source) ? DIRECTORY_WEIGHT : 1;
+    const weight = sourceWeight / Math.sqrt(hostCountByName.get(row.site.name));
+    return createExample(row, extractHostFeatures(row.site), weight);
+  });
+}
+
+export function createPathExamples(rows, random) {
+  const legitimateRows = rows.filter((row) => !row.isPhishing);
+  const harmlessRows = Array.from({ length: HARMLESS_PATH_COUNT }, () =>
+    createRow(
+      parseLink(createHarmlessPath(random), random.pickItem(legitimateRows).link.href),
+      'made-up',
+      false,
+    ),
+  );
+  return (
+    [...rows, ...harmlessRows]
+      // A shortener or a form service chooses its own paths.
+      .filter(({ site }) => !site.redirectorKind && (site.platform || !site.publicationKind))
+      .map((row) => createExample(row, extractPathFeatures(row.site), 1))
+      .filter(({ features }) => features)
+  );
+}

@@ -1,0 +1,19 @@
+/** The Park–Miller generator, so that training gives the same weights on every run. */
+export function createRandom(seed) {
+  let state = seed;
+  function getFraction() {
+    state = (state * 48271) % 2147483647;
+    return state / 2147483647;
+  }
+  const getInteger = (minimum, maximum) => minimum + Math.floor(getFraction() * (maximum - minimum + 1));
+  return {
+    getFraction,
+    getInteger,
+    pickItem: (items) => items[getInteger(0, items.length - 1)],
+    shuffleItems: (items) =>
+      items
+        .map((item) => ({ item, order: getFraction() }))
+        .sort((first, second) => first.order - second.order)
+        .map(({ item }) => item),
+  };
+}
