@@ -7,11 +7,33 @@ import {
   Query,
   requestPermissionsAsync,
 } from 'expo-media-library';
-import { getAssetsAsync } from 'expo-media-library/legacy';
 import { Platform } from 'react-native';
 
 const IS_WRITE_ONLY = false;
 const MEDIA_KINDS = ['photo'];
+const FIRST_COUNT_STEP = 2 ** 18;
+
+function queryAssets(offset, limit) {
+  return new Query()
+    .eq(AssetField.MEDIA_TYPE, MediaType.IMAGE)
+    .orderBy({ key: AssetField.MODIFICATION_TIME, ascending: false })
+    .offset(offset)
+    .limit(limit)
+    .exeForMetadata();
+}
+
+/**
+ * A binary search for the last offset. Query cannot count, and the legacy API's count needs write
+ * permission on Android 12 and older.
+ */
+async function countPhotos() {
+  let photoCount = 0;
+  for (let step = FIRST_COUNT_STEP; step >= 1; step /= 2) {
+    const assets = await queryAssets(photoCount + step - 1, 1);
+    if (assets.length > 0) photoCount += step;
+  }
+  return photoCount;
+}
 
 export const photoLibrary = {
   /** Resolves to 'undetermined', 'granted', 'limited' or 'denied'. */
@@ -21,18 +43,11 @@ export const photoLibrary = {
   },
   requestAccess: () => requestPermissionsAsync(IS_WRITE_ONLY, MEDIA_KINDS),
   editLimitedSelection: () => presentPermissionsPicker(MEDIA_KINDS),
-
-  // Query cannot count without listing every asset.
-  countPhotos: async () => (await getAssetsAsync({ first: 1, mediaType: MEDIA_KINDS })).totalCount,
+  countPhotos,
 
   /** Newest first. An asset id is a ph:// or content:// URI, which expo-image can display. */
   async listPhotos({ offset, limit }) {
-    const assets = await new Query()
-      .eq(AssetField.MEDIA_TYPE, MediaType.IMAGE)
-      .orderBy({ key: AssetField.MODIFICATION_TIME, ascending: false })
-      .offset(offset)
-      .limit(limit)
-      .exeForMetadata();
+    const assets = await queryAssets(offset, limit);
     return assets.map(({ id, modificationTime }) => ({
       assetId: id,
       imageUri: id,
