@@ -40,8 +40,9 @@ function toPaymentResult({ payee, city, country, account, amount, currency }) {
 function judgeContent(payload, content, { certificateOf, earlierPayees } = {}) {
   const payee = identifyPayee(content, earlierPayees ?? []);
   const payloadFindings = {};
-  for (const check of CHECKS)
-    payloadFindings[check.code] = check.inspectPayload?.(content, { payee }) ?? null;
+  for (const check of CHECKS) {
+    if (check.inspectPayload) payloadFindings[check.code] = check.inspectPayload(content, { payee });
+  }
 
   const getCertificate = (host) => readCertificate(certificateOf, host);
   const { hosts, worstFindings, judgedLinks } = judgeLinks(content, payloadFindings, getCertificate);

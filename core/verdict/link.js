@@ -3,9 +3,9 @@ import { URL } from 'whatwg-url-minimum';
 
 const HOST_OPTIONS = { allowPrivateDomains: true, extractHostname: false, validateHostname: false };
 
-// Far above any real host: DNS allows 253 characters, after punycode has lengthened the non-ASCII ones.
-const MAX_WRITTEN_HOST_LENGTH = 400;
-const MAX_NON_ASCII_COUNT = 80;
+// Above any real host: DNS allows 253 characters, after punycode has lengthened the non-ASCII ones.
+const MAX_WRITTEN_HOST_LENGTH = 300;
+const MAX_NON_ASCII_COUNT = 64;
 const AUTHORITY = /^[\0- ]*(?:[a-z]+:[/\\]*|[/\\]{2,})([^/\\?#]*)/i;
 
 /** Punycode takes quadratic time, so a host that no browser could reach is refused before it is parsed. */

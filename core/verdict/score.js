@@ -12,10 +12,10 @@ export function compareFindings(first, second) {
 
 /** The worse finding of each check. A tie keeps the one in `findings`. */
 export function mergeFindings(findings, otherFindings) {
-  const mergedFindings = { ...findings };
-  for (const [code, other] of Object.entries(otherFindings)) {
-    if (other && (!findings[code] || compareFindings(other, findings[code]) < 0))
-      mergedFindings[code] = other;
+  const mergedFindings = { ...otherFindings };
+  for (const [code, finding] of Object.entries(findings)) {
+    const other = otherFindings[code];
+    if (finding && (!other || compareFindings(finding, other) <= 0)) mergedFindings[code] = finding;
   }
   return mergedFindings;
 }

@@ -6,7 +6,7 @@ import { readMeCard, readVCard } from './contact.js';
 import { readEmail } from './email.js';
 import { createField } from './fields.js';
 import { readHealthCard } from './healthCard.js';
-import { addInnerContent } from './innerContent.js';
+import { readInnerContent } from './innerContent.js';
 import { readLocation } from './location.js';
 import { readEpcTransfer, readSwissBill } from './payments/bankTransfer.js';
 import { readConsumerCode } from './payments/consumerCode.js';
@@ -23,6 +23,7 @@ import { readWifi } from './wifi.js';
 
 // Formats that search their own parts for links, or that are as risky as any link could make them.
 const FORMAT_READERS = [
+  readWebLink,
   readActiveContent,
   readEmvPayment,
   readEpcTransfer,
@@ -40,7 +41,6 @@ const FORMAT_READERS = [
   readTextMessage,
   readPhone,
   readSecretCode,
-  readWebLink,
   readSchemelessLink,
 ];
 
@@ -61,10 +61,12 @@ const BINARY_DATA = /[\0-\x03\x05-\x08\x0e-\x1b\ufffd]/;
  * - `payment`: as in judge's result, plus `accountIds` and `defect`, a reason of check 12 or null.
  * - `checksum`: a reason of check 11, or null when the format has no checksum.
  * - `redactedText`: the text without the secrets that must not be saved, or null.
+ * - `unfoldedText`: for a format that folds long lines, the text with them joined.
  */
-const DEFAULT_CONTENT = {
-  text: '',
+const createDefaultContent = (text) => ({
+  text,
   payloadType: 'other',
+  kind: 'unreadable',
   variant: null,
   title: '',
   fields: [],
@@ -77,7 +79,7 @@ const DEFAULT_CONTENT = {
   openTarget: null,
   productBarcode: null,
   redactedText: null,
-};
+});
 
 function trimPadding(payload) {
   let [startIndex, endIndex] = [0, payload.length];
@@ -133,19 +135,15 @@ function readPlainText(text) {
 
 /** The content of a payload that was not read. `effect` is 'unreadable' or 'tooLong'. */
 export function createUnreadContent(effect) {
-  return { ...DEFAULT_CONTENT, kind: 'unreadable', effect };
+  return { ...createDefaultContent(''), effect };
 }
 
 /** Recognises the format of `payload` and returns its content, for the checks to inspect. */
 export function readPayload(payload) {
   const text = trimPadding(payload).replace(LONE_SURROGATE, '\ufffd');
-  const outerContent = {
-    ...DEFAULT_CONTENT,
-    ...(readBookmark(text) ?? readStructuredText(text) ?? readPlainText(text)),
-    text,
-  };
-  const content = outerContent.linkableText
-    ? addInnerContent(outerContent, readStructuredText)
-    : outerContent;
-  return { ...content, fields: content.fields.filter((field) => field.value || field.valueKey) };
+  const readContent = readBookmark(text) ?? readStructuredText(text) ?? readPlainText(text);
+  const content = Object.assign(createDefaultContent(text), readContent);
+  if (content.linkableText) Object.assign(content, readInnerContent(content, readStructuredText));
+  content.fields = content.fields.filter((field) => field.value || field.valueKey);
+  return content;
 }

@@ -37,10 +37,10 @@ function redactInnerCodes(content, secretCodes) {
 }
 
 /**
- * Adds to `content` what its `linkableText` holds: web links, and the effects and secrets of any other
- * address, as `readUri` reads it. A code is then as risky inside a text or a contact as it is alone.
+ * Returns the members of `content` that its `linkableText` changes: web links, and the effects and secrets
+ * of any other address, as `readUri` reads it. A code is as risky inside a text or contact as it is alone.
  */
-export function addInnerContent(content, readUri) {
+export function readInnerContent(content, readUri) {
   const { linkableText } = content;
   const uris = [...new Set(linkableText.match(INNER_URI))].filter((uri) => !/^https?:/i.test(uri));
   const codes = uris.slice(0, MAX_INNER_CODES).map((uri) => ({ uri, ...readUri(uri) }));
@@ -60,7 +60,6 @@ export function addInnerContent(content, readUri) {
 
   const secretCodes = codes.filter((code) => code.redactedText);
   return {
-    ...content,
     ...(secretCodes.length > 0 && redactInnerCodes(content, secretCodes)),
     links,
     innerEffects: [...content.innerEffects, ...codes.map((code) => code.effect ?? 'ordinary')],

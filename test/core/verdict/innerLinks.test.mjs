@@ -83,6 +83,16 @@ test('a harmful link is found after 200 unknown domains', () => {
   expect(judgeVerified(urls.join(' ')).verdict).toBe('dangerous');
 });
 
+test('links with more host text than can be judged are not Safe', () => {
+  const urls = createLinks(16, (index) => `https://downloads.archive.english.wikipedia.org/${index}`);
+  expect(judgeVerified(urls.join(' ')).summary.finding.reason).toBe('tooManyLinks');
+});
+
+test('a harmful link is found after links with long hosts', () => {
+  const urls = createLinks(10, (index) => `https://${'a.'.repeat(100)}example.com/${index}`);
+  expect(judgeVerified([...urls, 'https://paypa1.com/'].join(' ')).verdict).toBe('dangerous');
+});
+
 describe('a redirect target', () => {
   const wrapUrl = (url) => `https://www.google.com/url?q=${encodeURIComponent(url)}`;
 

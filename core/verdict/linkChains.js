@@ -1,0 +1,46 @@
+import { parseLink } from './link.js';
+import { findRedirectTargets } from './redirectTargets.js';
+
+// For the whole payload. The time that the address checks take grows with the length of the hosts.
+const LIMITS = { hostLength: 450, targetCount: 10, targetLength: 7000 };
+
+function collectTargets(link, spendBudget) {
+  const chain = [link];
+  for (let index = 0; index < chain.length; index += 1) {
+    for (const url of findRedirectTargets(chain[index])) {
+      const isWithinBudget = spendBudget('targetCount', 1) && spendBudget('targetLength', url.length);
+      const target = isWithinBudget && parseLink(url);
+      if (!isWithinBudget || (target && !spendBudget('hostLength', target.host.length))) {
+        return { targets: chain.slice(1), isTruncated: true };
+      }
+      if (target) chain.push(target);
+    }
+  }
+  return { targets: chain.slice(1), isTruncated: false };
+}
+
+/**
+ * Returns `{ link, targets, isTruncated }` for each of `links` that fits the limits. `targets` are the links
+ * that it redirects to, at any depth. `isTruncated` is true when something was left out.
+ */
+export function collectLinkChains(links) {
+  const budget = { ...LIMITS };
+  function spendBudget(name, amount) {
+    budget[name] -= amount;
+    return budget[name] >= 0;
+  }
+
+  // The first link is always judged. Of the others, those with the longest hosts are left out first.
+  const [firstLink, ...otherLinks] = links;
+  spendBudget('hostLength', firstLink.host.length);
+  const omittedLinks = otherLinks
+    .sort((first, second) => first.host.length - second.host.length)
+    .filter((link) => !spendBudget('hostLength', link.host.length));
+
+  return links
+    .filter((link) => !omittedLinks.includes(link))
+    .map((link) => {
+      const { targets, isTruncated } = collectTargets(link, spendBudget);
+      return { link, targets, isTruncated: isTruncated || omittedLinks.length > 0 };
+    });
+}
