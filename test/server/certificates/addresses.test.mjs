@@ -53,6 +53,12 @@ test('a failed query for one family does not discard the other', async () => {
   await expect(resolvePublicAddresses(resolver, HOST)).resolves.toEqual([PUBLIC_IPV4_ADDRESS]);
 });
 
+test('an unanswered query for one family does not block the other', async () => {
+  const resolver = { resolve4: async () => [PUBLIC_IPV4_ADDRESS], resolve6: () => new Promise(() => {}) };
+
+  await expect(resolvePublicAddresses(resolver, HOST)).resolves.toEqual([PUBLIC_IPV4_ADDRESS]);
+});
+
 test('a DNS failure is not reported as a missing host', async () => {
   const resolver = { resolve4: rejectQuery, resolve6: rejectQuery };
 
