@@ -7,7 +7,7 @@ const globals = require('globals');
 const LAYERS = [['app'], ['screens'], ['components', 'hooks', 'contexts'], ['services'], ['core']];
 const SUPPORT_DIRECTORIES = ['config', 'constants', 'locales', 'utils', 'modules'];
 const APP_DIRECTORIES = [...LAYERS.slice(0, -1).flat(), ...SUPPORT_DIRECTORIES];
-const SHIPPED_PATHS = [...APP_DIRECTORIES, 'core', 'server', 'index.js', 'start.js'];
+const SHIPPED_PATHS = [...APP_DIRECTORIES, 'core', 'server', 'index.js', 'routes.js', 'start.js'];
 
 const importZones = [
   ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),

@@ -3,9 +3,8 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { ServicesProvider } from './contexts/ServicesContext';
+import { routes } from './routes';
 import { createAppServices } from './services/createAppServices';
-
-const routes = require.context('./app');
 
 /** Starts the app on the I/O services that an entry point built. */
 export function start(platformServices) {

@@ -7,7 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
 import { Button } from '../components/Button';
-import { PhotoDecoderHost } from '../components/food/PhotoDecoderHost';
+import { PhotoDecoderHost } from '../components/scan/PhotoDecoderHost';
 import { StateMessage } from '../components/StateMessage';
 import { ToastHost } from '../components/Toast';
 import { FontFiles } from '../constants/Fonts';

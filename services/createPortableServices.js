@@ -9,8 +9,8 @@ import { clock } from './device/clock';
 import { crypto } from './device/crypto';
 import { externalApps } from './device/externalApps';
 import { haptics } from './device/haptics';
+import { monotonicClock } from './device/monotonicClock';
 import { network } from './device/network';
-import { photoCodeReader } from './photos/photoCodeReader';
 import { photoPicker } from './photos/photoPicker';
 
 /** Real services whose libraries also load in a browser. */
@@ -25,8 +25,8 @@ export function createPortableServices(apiUrl) {
     externalApps,
     haptics,
     keyValueStorage: AsyncStorage,
+    monotonicClock,
     network,
-    photoCodeReader,
     photoPicker,
     productApi: createProductApi(apiUrl),
   };

@@ -1,4 +1,4 @@
-const expoPreset = require('jest-expo/jest-preset');
+const path = require('node:path');
 
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
@@ -13,11 +13,23 @@ const UNTRANSPILED_PACKAGES = [
   '@open-draft',
 ];
 
+function createProject(platform, preset, testPattern) {
+  const { transform } = require(`${preset}/jest-preset`);
+  return {
+    displayName: platform,
+    preset,
+    rootDir: path.join(__dirname, '..'),
+    testMatch: [`<rootDir>/test/app/${testPattern}`],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`node_modules/(?!(.*/node_modules/)?(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  };
+}
+
 module.exports = {
-  preset: 'jest-expo',
   rootDir: '..',
-  testMatch: ['<rootDir>/test/app/**/*.test.js'],
-  transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
-  transformIgnorePatterns: [`node_modules/(?!(.*/node_modules/)?(${UNTRANSPILED_PACKAGES.join('|')}))`],
-  testTimeout: 60_000,
+  projects: [
+    createProject('ios', 'jest-expo', '**/*.test.js'),
+    createProject('android', 'jest-expo/android', 'productionEntry.test.js'),
+  ],
+  testTimeout: 120_000,
 };

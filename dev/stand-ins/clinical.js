@@ -1,7 +1,3 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-
-import { monotonicClock } from '../../services/clinical/monotonicClock';
-
 const DEFAULT_PHONE = {
   hasPasscode: true,
   hasSensor: true,
@@ -22,12 +18,6 @@ async function downloadJsonFile(fileName, json) {
   URL.revokeObjectURL(link.href);
 }
 
-/** Exposes the connection as `waryDatabase`, so that the console or a test can tamper with the audit trail. */
-async function openInspectableConnection(fileName) {
-  globalThis.waryDatabase = await openDatabaseAsync(fileName);
-  return globalThis.waryDatabase;
-}
-
 export function createClinicalStandIns() {
   return {
     appSwitcher: { hidePreview: async () => {}, showPreview: async () => {} },
@@ -43,8 +33,6 @@ export function createClinicalStandIns() {
       isRooted: async () => getPhone().isRooted,
     },
     fileSharing: { shareJsonFile: downloadJsonFile },
-    monotonicClock,
-    openConnection: openInspectableConnection,
     secureStorage: {
       getItem: async (key) => localStorage.getItem(`dev.secureStorage.${key}`),
       setItem: async (key, value) => localStorage.setItem(`dev.secureStorage.${key}`, value),

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 import { renderCodePng } from '../../dev/renderCode.mjs';
-import { buildDecoderPage } from '../../services/food/decoderPage.mjs';
+import { buildDecoderPage } from '../../services/photos/decoderPage.mjs';
 
 const ZXING_DIRECTORY = new URL('../../node_modules/zxing-wasm/dist/', import.meta.url);
 

@@ -129,9 +129,17 @@ describe('the iOS project', () => {
     expect(xcodeProject).toContain('Delete :NSLocalNetworkUsageDescription');
   });
 
-  test('links the billing and backup-exclusion modules', () => {
+  test('has no local-networking exception, which would override the one for http pages', () => {
+    expect(readFileSync(path.join(projectDirectory, 'ios/Wary/Info.plist'), 'utf8')).not.toContain(
+      'NSAllowsLocalNetworking',
+    );
+  });
+
+  test('links the billing, backup-exclusion and ephemeral-fetch modules', () => {
     const packageNames = resolveNativeModules('apple').map((module) => module.packageName);
 
-    expect(packageNames).toEqual(expect.arrayContaining(['wary-billing', 'wary-backup-exclusion']));
+    expect(packageNames).toEqual(
+      expect.arrayContaining(['wary-billing', 'wary-backup-exclusion', 'wary-ephemeral-fetch']),
+    );
   });
 });

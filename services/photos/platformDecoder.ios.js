@@ -3,8 +3,7 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { WebView } from 'react-native-webview';
 
-import { photoCodeReader } from '../photos/photoCodeReader';
-import { combineCodeReaders, createPhotoDecoder } from './photoDecoder';
+import { createPhotoDecoder } from './photoDecoder';
 
 const MAX_IMAGE_SIDE = 3000;
 const JPEG_QUALITY = 0.9;
@@ -35,7 +34,6 @@ async function readImageBase64(uri) {
 }
 
 /** On iOS, expo-camera finds only QR codes in a photo. */
-export function createFoodPhoneServices() {
-  const photoDecoder = createPhotoDecoder({ WebView, loadDecoderAssets, readImageBase64 });
-  return { photoDecoder, photoCodeReader: combineCodeReaders(photoCodeReader, photoDecoder) };
+export function createPlatformDecoder() {
+  return createPhotoDecoder({ WebView, loadDecoderAssets, readImageBase64 });
 }

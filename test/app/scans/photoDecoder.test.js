@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { PhotoDecoderHost } from '../../../components/food/PhotoDecoderHost';
+import { PhotoDecoderHost } from '../../../components/scan/PhotoDecoderHost';
 import { ServicesProvider } from '../../../contexts/ServicesContext';
-import { combineCodeReaders, createPhotoDecoder } from '../../../services/food/photoDecoder';
+import { combineCodeReaders, createPhotoDecoder } from '../../../services/photos/photoDecoder';
 
 const BARCODE = { symbology: 'ean13', payload: '9520000000011' };
 const QR_CODE = { symbology: 'qr', payload: 'https://example.com/' };

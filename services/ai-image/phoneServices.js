@@ -1,6 +1,0 @@
-import { imageFiles } from './imageFiles';
-import { photoLibrary } from './photoLibrary';
-
-export function createAiImagePhoneServices() {
-  return { imageFiles, photoLibrary };
-}
