@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
+import { useResumeEffect } from './useResumeEffect';
 
 /** Retries pending product scans at launch, when the network returns and when the app is resumed. */
 export function usePendingProductRetry() {
-  const { appLifecycle, network, productLookup } = useServices();
+  const { network, productLookup } = useServices();
 
   useEffect(() => {
     productLookup.retryPendingScans();
@@ -12,8 +13,5 @@ export function usePendingProductRetry() {
   }, [network, productLookup]);
 
   // A server that recovers raises no network event.
-  useEffect(
-    () => appLifecycle.addStateListener((state) => state === 'active' && productLookup.retryPendingScans()),
-    [appLifecycle, productLookup],
-  );
+  useResumeEffect(productLookup.retryPendingScans);
 }

@@ -1,20 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
+import { useResumeEffect } from './useResumeEffect';
 
 export function usePhotoAccess() {
-  const { appLifecycle, photoLibrary } = useServices();
+  const { photoLibrary } = useServices();
   const { data: access, refetch } = useQuery({
     queryKey: ['photoAccess'],
     queryFn: () => photoLibrary.getAccess(),
   });
 
   // The user may have changed access in the system settings meanwhile.
-  useEffect(
-    () => appLifecycle.addStateListener((state) => state === 'active' && refetch()),
-    [appLifecycle, refetch],
-  );
+  useResumeEffect(refetch);
 
   /** Resolves to whether any photos can be read. */
   async function ensureAccess() {

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
 import { USAGE_TOPIC } from '../services/store/usageTable';
+import { useResumeEffect } from './useResumeEffect';
 
 /** Returns today's remaining free uses by resource, or undefined until they are read. */
 export function useRemainingUsage() {
-  const { appLifecycle, quota } = useServices();
+  const { quota } = useServices();
   const { data, refetch } = useQuery({
     queryKey: [USAGE_TOPIC, quota.getUsageDate()],
     queryFn: quota.getRemainingUsage,
@@ -14,10 +14,7 @@ export function useRemainingUsage() {
   });
 
   // Timers are suspended in the background, where the date or the time zone may change.
-  useEffect(
-    () => appLifecycle.addStateListener((state) => state === 'active' && refetch()),
-    [appLifecycle, refetch],
-  );
+  useResumeEffect(refetch);
 
   return data;
 }

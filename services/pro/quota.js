@@ -24,37 +24,21 @@ export function createQuota({ clock, database, subscription }) {
     return endOfDay(time).getTime() + 1 - time;
   }
 
-  async function isExempt(resources) {
-    return resources.length === 0 || (await subscription.getEntitlement()).isPro;
-  }
-
-  function assertWithinLimits(usage, resources) {
-    const exhaustedResource = findExhaustedResource(usage, resources);
-    if (exhaustedResource) throw new QuotaExceededError(exhaustedResource);
-  }
-
-  function readUsage() {
-    return database.runQuery((connection) => selectUsage(connection, getUsageDate()));
-  }
-
   /** Charges one use of each of `resources`, or rejects with QuotaExceededError and charges none. */
   async function chargeUsage(transaction, resources) {
-    if (await isExempt(resources)) return;
+    if (resources.length === 0 || (await subscription.getEntitlement()).isPro) return;
     const date = getUsageDate();
     const usage = await selectUsage(transaction, date);
-    assertWithinLimits(usage, resources);
+    const exhaustedResource = findExhaustedResource(usage, resources);
+    if (exhaustedResource) throw new QuotaExceededError(exhaustedResource);
     await saveUsage(transaction, date, incrementUsage(usage, resources));
   }
 
-  /** Rejects like `chargeUsage`, without charging. Must be called outside a transaction. */
-  async function assertAvailable(resources) {
-    if (await isExempt(resources)) return;
-    assertWithinLimits(await readUsage(), resources);
-  }
-
   async function getRemainingUsage() {
-    return getRemainingCounts(await readUsage());
+    return getRemainingCounts(
+      await database.runQuery((connection) => selectUsage(connection, getUsageDate())),
+    );
   }
 
-  return { chargeUsage, assertAvailable, getRemainingUsage, getUsageDate, getResetDelay };
+  return { chargeUsage, getRemainingUsage, getUsageDate, getResetDelay };
 }
