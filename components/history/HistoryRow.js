@@ -30,7 +30,7 @@ export const HistoryRow = memo(function HistoryRow({ scan, masksPhi, onDelete, o
 
   const isProduct = scan.kind !== 'qr';
   const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
-  const title = getScanTitle(scan, { masksPhi: masksPhi && scan.phiFound });
+  const title = getScanTitle(scan, { masksPhi });
   const typeLabel = getText(isProduct ? 'history.product' : `payloads.kinds.${scan.payloadKind}`);
   const chip = isProduct ? <ProductChip scan={scan} /> : <VerdictChip verdict={scan.verdict} />;
 

@@ -1,3 +1,4 @@
+import { findPhi } from '@wary/core/phi';
 import { judge } from '@wary/core/verdict';
 import { createStore } from 'zustand/vanilla';
 
@@ -87,8 +88,10 @@ export function createVerdictReports({ auditTrail, certApi, clock, database }) {
   }
 
   async function readReport(connection, scanId) {
-    const scan = await selectScan(connection, scanId);
-    if (!scan) return null;
+    const storedScan = await selectScan(connection, scanId);
+    if (!storedScan) return null;
+    // A later release may recognise PHI that the one which stored the scan did not.
+    const scan = { ...storedScan, phiFound: findPhi(storedScan.payload).length > 0 };
 
     const storedCertificates = await selectCertificates(connection, scanId);
     // A certificate that has expired since the scan no longer vouches for the host.
