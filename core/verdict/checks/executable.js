@@ -60,6 +60,8 @@ function getParameterPath(parameter) {
 export const executableCheck = {
   code: 'executable',
   inspectLink({ pathname, search }) {
+    if (!DOTTED_NAME.test(pathname + search)) return createPass('none');
+
     const parameters = [...new Set(search.slice(1).split('&'))];
     const paths = [pathname, ...parameters.filter((text) => DOTTED_NAME.test(text)).map(getParameterPath)];
     for (const path of paths) {

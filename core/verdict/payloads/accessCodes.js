@@ -1,8 +1,8 @@
 import { createMonospaceField, createSecretField } from './fields.js';
 
 // `prefix` matches the part that identifies the code and may be saved. All that follows it is secret.
-// It also matches the saved form, which is the prefix alone or followed by "#". Each kind is
-// also the name of its effect.
+// It also matches the saved form, which is the prefix alone or followed by "#".
+// Each kind is also the name of its effect.
 const ACCESS_CODES = [
   { kind: 'deviceLinking', variant: 'Signal', prefix: /^(?:sgnl:\/*(?:linkdevice|rereg)|tsdevice:\/*)/i },
   { kind: 'deviceLinking', variant: 'Telegram', prefix: /^tg:\/*login/i },
