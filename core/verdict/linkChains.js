@@ -1,14 +1,17 @@
 import { parseLink } from './link.js';
 import { findRedirectTargets } from './redirectTargets.js';
 
-// For the whole payload. The time that the address checks take grows with the length of the hosts.
-const LIMITS = { hostLength: 450, targetCount: 10, targetLength: 7000 };
+// For the whole payload. They bound the time that the address checks take.
+const LIMITS = { hostLength: 360, urlLength: 2500, parameterCount: 200, targetCount: 10 };
 
 function collectTargets(link, spendBudget) {
   const chain = [link];
   for (let index = 0; index < chain.length; index += 1) {
+    if (!spendBudget('parameterCount', chain[index].href.split('&').length)) {
+      return { targets: chain.slice(1), isTruncated: true };
+    }
     for (const url of findRedirectTargets(chain[index])) {
-      const isWithinBudget = spendBudget('targetCount', 1) && spendBudget('targetLength', url.length);
+      const isWithinBudget = spendBudget('targetCount', 1) && spendBudget('urlLength', url.length);
       const target = isWithinBudget && parseLink(url);
       if (!isWithinBudget || (target && !spendBudget('hostLength', target.host.length))) {
         return { targets: chain.slice(1), isTruncated: true };
@@ -26,16 +29,19 @@ function collectTargets(link, spendBudget) {
 export function collectLinkChains(links) {
   const budget = { ...LIMITS };
   function spendBudget(name, amount) {
+    if (amount > budget[name]) return false;
     budget[name] -= amount;
-    return budget[name] >= 0;
+    return true;
   }
 
-  // The first link is always judged. Of the others, those with the longest hosts are left out first.
+  // The first link is always judged. Of the others, the longest are left out first.
   const [firstLink, ...otherLinks] = links;
   spendBudget('hostLength', firstLink.host.length);
   const omittedLinks = otherLinks
-    .sort((first, second) => first.host.length - second.host.length)
-    .filter((link) => !spendBudget('hostLength', link.host.length));
+    .sort((first, second) => first.href.length - second.href.length)
+    .filter(
+      (link) => !spendBudget('hostLength', link.host.length) || !spendBudget('urlLength', link.href.length),
+    );
 
   return links
     .filter((link) => !omittedLinks.includes(link))

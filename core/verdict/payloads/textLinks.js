@@ -12,6 +12,8 @@ const URL_TAIL = new RegExp(`(?::\\d{1,5}\\b)?(?:[/?#][^${URL_END}]*)?`, 'y');
 // Punctuation that ends one address and starts the next address or sentence without a space.
 const UNSPACED_BOUNDARY = /[,;|([](?=https?:)|。(?![a-z\d])/gi;
 
+// Far more than are judged, so a text that reaches this is never Safe.
+const MAX_SCHEMELESS_URLS = 400;
 const MAX_PUNCTUATION_LENGTH = 10;
 const IPV4_ADDRESS = /^\d{1,3}(?:\.\d{1,3}){3}$/;
 const UNMISTAKABLE_HOST = /^www\.|\.(?:com|net|org)$/i;
@@ -44,7 +46,7 @@ export function isLikelyHost(host, hasTail) {
 }
 
 function findSchemelessUrls(text) {
-  const urls = [];
+  const urls = new Set();
   HOST_WORD.lastIndex = 0;
   for (let match = HOST_WORD.exec(text); match; match = HOST_WORD.exec(text)) {
     const word = /[\uff00-\uffef]/.test(match[0]) ? match[0].normalize('NFKC') : match[0];
@@ -61,7 +63,8 @@ function findSchemelessUrls(text) {
     if (authority.includes('@') && !tail.startsWith('/')) continue;
     if (!isLikelyHost(authority.split('@').pop(), tail !== '')) continue;
 
-    urls.push(authority + tail);
+    urls.add(authority + tail);
+    if (urls.size === MAX_SCHEMELESS_URLS) break;
     HOST_WORD.lastIndex += tail.length;
   }
   return urls;
