@@ -33,6 +33,8 @@ export function createApp(dependencies) {
   const { settings, logger = createLogger(settings.LOG_LEVEL) } = dependencies;
   const app = express();
   app.set('trust proxy', settings.TRUSTED_PROXY_COUNT);
+  // No client revalidates a JSON reply, so hashing each one is wasted work.
+  app.disable('etag');
 
   app.use(helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }));
   app.get('/health', (_request, response) => response.json({ status: 'ok' }));

@@ -4,43 +4,43 @@ import { once } from 'node:events';
 // Two seconds below the app's timeout, which leaves time for a round trip over a poor mobile connection.
 const LOOKUP_TIMEOUT_MS = 4000;
 const STALL_THRESHOLD_MS = 1000;
-const QUEUED_JOBS_PER_SLOT = 8;
+// One running and two queued. A slot is freed within STALL_THRESHOLD_MS, so no job waits much over 2 s.
+const MAX_JOBS_PER_SLOT = 3;
+
+const createBusyError = () => createError(503, { code: 'server_busy' });
+const createTimeoutError = () => createError(504, { code: 'timeout' });
 
 async function rejectOnAbort(signal) {
   await once(signal, 'abort');
   throw signal.reason;
 }
 
-function abortJob(job, status, code) {
-  job.controller.abort(createError(status, { code }));
-}
-
 /**
  * Returns `runLookup(lookup)`, which calls `lookup(signal)` under a timeout, `concurrency` at a time.
- * So that silent hosts cannot starve healthy ones, a stalled job yields its slot to a queued one, and the
- * queue is last in, first out.
+ * A stalled job yields its slot to a queued one, so silent hosts cannot starve healthy ones.
  */
 export function createLookupLimiter(concurrency) {
+  const queuedJobs = new Set();
   const runningJobs = new Set();
   const stalledJobs = new Set();
-  let queuedJobs = [];
   let pendingDispatch = null;
 
   // One job starts in each turn of the event loop, so that a burst of handshakes does not delay cached replies.
   function scheduleDispatch() {
-    pendingDispatch ??= setImmediate(dispatchNewestJob);
+    pendingDispatch ??= setImmediate(dispatchNextJob);
   }
 
-  function dispatchNewestJob() {
+  function dispatchNextJob() {
     pendingDispatch = null;
-    if (queuedJobs.length === 0) return;
+    const [job] = queuedJobs;
+    if (!job) return;
     if (runningJobs.size >= concurrency) {
       const [oldestStalledJob] = stalledJobs;
-      if (oldestStalledJob) abortJob(oldestStalledJob, 503, 'server_busy');
+      oldestStalledJob?.controller.abort(createBusyError());
       return;
     }
 
-    const job = queuedJobs.pop();
+    queuedJobs.delete(job);
     runningJobs.add(job);
     job.stallTimer = setTimeout(markStalled, STALL_THRESHOLD_MS, job);
     job.onSlotAcquired();
@@ -52,31 +52,24 @@ export function createLookupLimiter(concurrency) {
     scheduleDispatch();
   }
 
-  function addJob(job) {
-    queuedJobs.push(job);
-    const isOverflowing = runningJobs.size + queuedJobs.length > concurrency * (1 + QUEUED_JOBS_PER_SLOT);
-    if (isOverflowing) abortJob(queuedJobs.shift(), 503, 'server_busy');
-    scheduleDispatch();
-  }
-
   function removeJob(job) {
     clearTimeout(job.stallTimer);
-    stalledJobs.delete(job);
-    runningJobs.delete(job);
-    queuedJobs = queuedJobs.filter((queuedJob) => queuedJob !== job);
+    [queuedJobs, runningJobs, stalledJobs].forEach((jobs) => jobs.delete(job));
     scheduleDispatch();
   }
 
   return async function runLookup(lookup) {
+    if (runningJobs.size + queuedJobs.size >= concurrency * MAX_JOBS_PER_SLOT) throw createBusyError();
+
     const job = { controller: new AbortController() };
     const { signal } = job.controller;
     const slot = new Promise((resolve) => (job.onSlotAcquired = resolve));
-    const result = Promise.race([rejectOnAbort(signal), slot.then(() => lookup(signal))]);
-    const timer = setTimeout(abortJob, LOOKUP_TIMEOUT_MS, job, 504, 'timeout');
+    const timer = setTimeout(() => job.controller.abort(createTimeoutError()), LOOKUP_TIMEOUT_MS);
+    queuedJobs.add(job);
+    scheduleDispatch();
 
-    addJob(job);
     try {
-      return await result;
+      return await Promise.race([rejectOnAbort(signal), slot.then(() => lookup(signal))]);
     } finally {
       clearTimeout(timer);
       removeJob(job);

@@ -42,20 +42,20 @@ test('a slow lookup completes when nothing is queued', async () => {
   expect(lookup.state).toBe('completed');
 });
 
-test('lookups beyond the concurrency wait for a slot, newest first', async () => {
+test('lookups beyond the concurrency wait for a slot, in order of arrival', async () => {
   const lookups = startLookups(createLookupLimiter(2), 5, 100);
 
   await jest.advanceTimersByTimeAsync(150);
 
-  expect(getStates(lookups)).toEqual(['queued', 'running', 'running', 'completed', 'completed']);
+  expect(getStates(lookups)).toEqual(['completed', 'completed', 'running', 'running', 'queued']);
 });
 
-test('the oldest queued lookup is refused when the queue overflows', async () => {
-  const lookups = startLookups(createLookupLimiter(1), 10);
+test('a lookup is refused at once when the queue is full', async () => {
+  const lookups = startLookups(createLookupLimiter(1), 4);
 
   await jest.advanceTimersByTimeAsync(10);
 
-  expect(getStates(lookups)).toEqual(['server_busy', ...Array(8).fill('queued'), 'running']);
+  expect(getStates(lookups)).toEqual(['running', 'queued', 'queued', 'server_busy']);
 });
 
 test('a queued lookup preempts one lookup only after that has stalled for 1 s', async () => {
@@ -84,19 +84,22 @@ test('a new lookup preempts the oldest stalled lookup at once, and no other', as
   expect(getStates([olderLookup, newerLookup, newestLookup])).toEqual(['server_busy', 'running', 'running']);
 });
 
-test('a healthy lookup behind 500 silent ones waits 1 s at most', async () => {
-  const runLookup = createLookupLimiter(64);
-  startLookups(runLookup, 500);
-  await jest.advanceTimersByTimeAsync(100);
+test.each([0, 255, 256, 400, 500])(
+  'a healthy lookup at index %i among 500 silent ones completes within 2 s',
+  async (index) => {
+    const runLookup = createLookupLimiter(256);
+    startLookups(runLookup, index);
+    const healthyLookup = startLookup(runLookup, 50);
+    startLookups(runLookup, 500 - index);
 
-  const healthyLookup = startLookup(runLookup, 50);
-  await jest.advanceTimersByTimeAsync(1050);
+    await jest.advanceTimersByTimeAsync(2000);
 
-  expect(healthyLookup.state).toBe('completed');
-});
+    expect(healthyLookup.state).toBe('completed');
+  },
+);
 
 test('time in the queue counts toward the timeout', async () => {
-  const lookups = startLookups(createLookupLimiter(64), 500);
+  const lookups = startLookups(createLookupLimiter(256), 500);
 
   await jest.advanceTimersByTimeAsync(4000);
 
