@@ -7,7 +7,7 @@ const MAX_DECODING_DEPTH = 3;
 const ABSOLUTE_URL = /^\s*(?:https?:[/\\]*|[/\\]{2})([^/\\\s].*)/i;
 const BARE_HOST_URL = /^(?:[a-z0-9-]{1,63}\.){1,8}[a-z]{2,24}(?:[/?#]|$)/i;
 const FILE_NAME = /^[^/?#]*\.(?:php|s?html?|aspx?|jspx?|cgi|cfm|do|action|pdf|jpe?g|png)(?:[/?#]|$)/i;
-const REDIRECT_PARAMETER = /^(?:url|goto|dest|destination|redir|redirect(?:[_-]?(?:to|ur[il]))?)$/i;
+const REDIRECT_PARAMETER = /^(?:u|url|goto|dest|destination|redir|redirect(?:[_-]?(?:to|ur[il]))?)$/i;
 // These say where the visitor came from, so nothing is opened from them.
 const ORIGIN_PARAMETER = /^(?:utm_\w+|ref|referr?er|ref_url|origin)$/i;
 // "aHR0c" is "http" in base64.

@@ -1,10 +1,10 @@
 import { LEAF_SCALE } from '../../core/verdict/model/classifier.js';
 import { getProbability } from './logistic.mjs';
 
-const TREE_COUNT = 150;
+const TREE_COUNT = 200;
 const TREE_DEPTH = 5;
 const BIN_COUNT = 48;
-const LEARNING_RATE = 0.12;
+const LEARNING_RATE = 0.1;
 const L2_PENALTY = 10;
 const INPUT_SAMPLING_RATE = 0.5;
 

@@ -4,25 +4,31 @@ import { extractPathFeatures } from '../../core/verdict/model/pathFeatures.js';
 import { createHarmlessPath } from './harmlessPaths.mjs';
 import { createRow, overlapsKnownDomains } from './labelledLinks.mjs';
 
-const HARMLESS_PATH_COUNT = 8000;
+const HARMLESS_PATH_COUNT = 6000;
 // Chains and public bodies outnumber small businesses in the data, but not among unknown sites.
 const DIRECTORY_WEIGHT = 0.3;
+
+function getSourceWeight({ source }) {
+  return overlapsKnownDomains(source) ? DIRECTORY_WEIGHT : 1;
+}
 
 function createExample({ isPhishing, fold }, features, weight) {
   return { features, weight, fold, label: Number(isPhishing) };
 }
 
-export function createHostExamples(rows) {
+/** One row for each host whose name its own operator chose. */
+export function selectHostRows(rows) {
   const ownedRows = rows.filter(({ site }) => site.labels && !site.publicationKind && !site.redirectorKind);
-  const hostRows = [...new Map(ownedRows.toReversed().map((row) => [row.site.host, row])).values()];
+  return [...new Map(ownedRows.toReversed().map((row) => [row.site.host, row])).values()];
+}
 
+export function createHostExamples(hostRows, letterTablesByFold) {
   const hostCountByName = new Map();
   for (const { site } of hostRows) hostCountByName.set(site.name, (hostCountByName.get(site.name) ?? 0) + 1);
 
   return hostRows.map((row) => {
-    const sourceWeight = overlapsKnownDomains(row.source) ? DIRECTORY_WEIGHT : 1;
-    const weight = sourceWeight / Math.sqrt(hostCountByName.get(row.site.name));
-    return createExample(row, extractHostFeatures(row.site), weight);
+    const weight = getSourceWeight(row) / Math.sqrt(hostCountByName.get(row.site.name));
+    return createExample(row, extractHostFeatures(row.site, letterTablesByFold[row.fold]), weight);
   });
 }
 
@@ -39,7 +45,7 @@ export function createPathExamples(rows, random) {
     [...rows, ...harmlessRows]
       // A shortener or a form service chooses its own paths.
       .filter(({ site }) => !site.redirectorKind && (site.platform || !site.publicationKind))
-      .map((row) => createExample(row, extractPathFeatures(row.site), 1))
+      .map((row) => createExample(row, extractPathFeatures(row.site), getSourceWeight(row)))
       .filter(({ features }) => features)
   );
 }

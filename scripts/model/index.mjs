@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { writeGeneratedModule } from '../lists/generatedModule.mjs';
-import { readOrganisations } from '../lists/packages.mjs';
+import { readPackageLinks } from '../lists/packages.mjs';
 import { createRow, readLabelledLinks } from './labelledLinks.mjs';
 import { trainModel } from './trainModel.mjs';
 
@@ -23,9 +23,7 @@ if (positionals.length !== 1) {
 }
 
 const isLeftOut = (row) => values['leave-out'].includes(row.source);
-const packageRows = readOrganisations().flatMap(({ links }) =>
-  links.map((link) => createRow(link, 'nsi-package', false)),
-);
+const packageRows = readPackageLinks().map((link) => createRow(link, 'packages', false));
 const rows = [...readLabelledLinks(positionals[0]), ...packageRows].filter((row) => !row.isHeldOut);
 const model = trainModel(rows.filter((row) => !isLeftOut(row)));
 
@@ -37,6 +35,7 @@ if (values['leave-out'].length > 0) {
   printErrorRates(rows, model);
   writeGeneratedModule('model/weights.generated.js', 'model:train', {
     THRESHOLD: Number(model.threshold.toFixed(3)),
+    LETTER_TABLES: model.letterTables,
     HOST_CLASSIFIER: model.hostClassifier,
     PATH_CLASSIFIER: model.pathClassifier,
   });

@@ -10,7 +10,7 @@ const HELD_OUT_MODULUS = 5;
 
 /** The known domains come from the same directory as these sources, which would flatter a false-alarm rate. */
 export function overlapsKnownDomains(source) {
-  return source.startsWith('nsi-') || source === 'atp-stores';
+  return source.startsWith('nsi-') || ['atp-stores', 'packages'].includes(source);
 }
 
 /**

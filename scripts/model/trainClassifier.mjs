@@ -9,7 +9,7 @@ import { trainTrees } from './boosting.mjs';
 import { FOLD_COUNT } from './labelledLinks.mjs';
 import { sumGroups, trainLogistic } from './logistic.mjs';
 
-function trainByFold(examples, train) {
+export function trainByFold(examples, train) {
   return Array.from({ length: FOLD_COUNT }, (_, fold) =>
     train(examples.filter((example) => example.fold !== fold)),
   );

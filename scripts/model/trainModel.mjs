@@ -2,17 +2,18 @@ import { judge } from '../../core/verdict/index.js';
 import { combineScores } from '../../core/verdict/model/classifier.js';
 import { extractHostFeatures } from '../../core/verdict/model/hostFeatures.js';
 import { extractPathFeatures } from '../../core/verdict/model/pathFeatures.js';
-import { createHostExamples, createPathExamples } from './examples.mjs';
+import { createHostExamples, createPathExamples, selectHostRows } from './examples.mjs';
 import { overlapsKnownDomains } from './labelledLinks.mjs';
+import { trainLetterTables } from './letterTables.mjs';
 import { createRandom } from './random.mjs';
-import { trainClassifier } from './trainClassifier.mjs';
+import { trainByFold, trainClassifier } from './trainClassifier.mjs';
 
 const SEED = 14;
 // Primes, so that every bit of a hash chooses the bucket.
 const HOST_BUCKET_COUNT = 131071;
 const PATH_BUCKET_COUNT = 65521;
-// For rules and model together. The product's limit is 2%; the rest is margin for other populations.
-const FALSE_ALARM_BUDGET = 0.018;
+// The share of legitimate links that the model may flag. The rules take most of the product's 2%.
+const FALSE_ALARM_BUDGET = 0.007;
 
 /** What the rules make of a row before the model is asked: 'flagged', 'trusted' or 'undecided'. */
 function getRuleOutcome({ link, site }) {
@@ -28,13 +29,18 @@ function getRuleOutcome({ link, site }) {
  */
 export function trainModel(rows) {
   const random = createRandom(SEED);
-  const host = trainClassifier(createHostExamples(rows), HOST_BUCKET_COUNT, random);
+  const hostRows = selectHostRows(rows);
+  const letterTablesByFold = trainByFold(hostRows, trainLetterTables);
+  const host = trainClassifier(createHostExamples(hostRows, letterTablesByFold), HOST_BUCKET_COUNT, random);
   const path = trainClassifier(createPathExamples(rows, random), PATH_BUCKET_COUNT, random);
 
   function scoreRow(row) {
     const outcome = getRuleOutcome(row);
     if (outcome !== 'undecided') return outcome === 'flagged' ? Infinity : -Infinity;
-    const hostScore = host.scoreOutOfFold(extractHostFeatures(row.site), row.fold);
+    const hostScore = host.scoreOutOfFold(
+      extractHostFeatures(row.site, letterTablesByFold[row.fold]),
+      row.fold,
+    );
     const pathFeatures = extractPathFeatures(row.site);
     return pathFeatures ? combineScores(hostScore, path.scoreOutOfFold(pathFeatures, row.fold)) : hostScore;
   }
@@ -42,6 +48,7 @@ export function trainModel(rows) {
   const legitimateScores = rows
     .filter((row) => !row.isPhishing && !overlapsKnownDomains(row.source))
     .map(scoreRow)
+    .filter((score) => score < Infinity)
     .sort((first, second) => second - first);
   const threshold = legitimateScores[Math.floor(legitimateScores.length * FALSE_ALARM_BUDGET)];
   if (!Number.isFinite(threshold)) {
@@ -49,5 +56,11 @@ export function trainModel(rows) {
       `No threshold meets FALSE_ALARM_BUDGET (${FALSE_ALARM_BUDGET}): the rules decide too many of the legitimate rows.`,
     );
   }
-  return { hostClassifier: host.classifier, pathClassifier: path.classifier, threshold, scoreRow };
+  return {
+    letterTables: trainLetterTables(hostRows),
+    hostClassifier: host.classifier,
+    pathClassifier: path.classifier,
+    threshold,
+    scoreRow,
+  };
 }

@@ -57,7 +57,7 @@ function classifyDisguise({ keyword, start, end }, { found }, { text }, context)
   if (!isConvincing) return null;
   if (found > '~') return 'foreignLetters';
   if (/\d/.test(found)) return 'digitDisguise';
-  return isOrdinaryWord(text.slice(start, end)) ? null : 'letterDisguise';
+  return context.standsAlone && !isOrdinaryWord(text.slice(start, end)) ? 'letterDisguise' : null;
 }
 
 function spellsBrandDomain({ keyword, start }, text) {

@@ -36,7 +36,7 @@ freeddns.com dns04.com dns05.com dnsrd.com ddns.{info,name,us,ms,mobi} dynamic-d
 mrbonus.com serveuser.com serveusers.com itsaol.com ns01.{us,info,biz} ns02.{us,info,biz} zzux.com qpoe.com
 x24hr.com 25u.com 4pu.com ygto.com jetos.com jkub.com otzo.com wikaba.com toythieves.com instanthq.com
 onmypc.{net,org,us,info,biz} mefound.com dsmtp.com ikwb.com justdied.com longmusic.com kozow.com giize.com
-ocry.com ddnss.eu netsons.org univer.se
+ocry.com ddnss.eu netsons.org univer.se codesandbox.io
 `);
 
 /** Services with one domain for each country or server. */
@@ -44,7 +44,7 @@ export const HOSTING_FAMILY = /^(?:blogspot\.(?:com?\.)?[a-z]{2}|byethost\d*\.co
 
 export const PUBLIC_FORMS = parseAddressList(`
 forms.gle docs.google.com/{forms/,a/} forms.office.com forms.microsoft.com forms.cloud.microsoft
-customervoice.microsoft.com typeform.com/to/ jotform.{com,me,co,us} jotformeu.com tally.so/r/ wufoo.com/forms/
+customervoice.microsoft.com typeform.com jotform.{com,me,co,us} jotformeu.com tally.so/r/ wufoo.com/forms/
 surveymonkey.com/r/ formstack.com/forms/ cognitoforms.com 123formbuilder.com formsite.com paperform.co
 fillout.com forms.app heyform.net formspark.io zohopublic.{com,eu,in} forms.zoho.com zfrmz.com
 forms.yandex.{ru,com} forms.monday.com forms.clickup.com form.asana.com hsforms.com smartsheet.com/b/form/
@@ -64,15 +64,16 @@ cloudflare-ipfs.com gateway.pinata.cloud arweave.net linktr.ee tr.ee bio.{link,s
 beacons.ai taplink.{cc,ws} campsite.bio solo.to msha.ke hoo.be linkpop.com heylink.me allmylinks.com
 linkbio.co linkr.bio lit.link litelink.at hopp.bio bento.me direct.me mssg.me keepo.io joy.link allmy.bio
 linkfly.to linkme.bio snipfeed.co many.link magic.ly tap.bio biolinky.co instabio.cc taap.it link.space hyperfollow.com
-my.visme.co
+my.visme.co docs.zoom.us/doc/
 `);
 
 /**
- * Blog, listing and ordering services that lay out each tenant's text in their own templates. Such a tenant
+ * Blog, listing, ordering and event services that lay out each tenant's text in their own templates. Such a tenant
  * inherits no trust: it is an unknown site, judged by its own name.
  */
 export const TEMPLATE_DOMAINS = parseSet(`
 blogspot.com wordpress.com tumblr.com substack.com medium.com livejournal.com typepad.com over-blog.com
 hatenablog.com tistory.com blogfa.com mihanblog.com blogsky.com business.site negocio.site metro.{rest,bar,biz}
 eatbu.com ueniweb.com upmenusite.com goomer.app menudino.com ola.click
+splashthat.com heysummit.com sched.com eventsair.com
 `);

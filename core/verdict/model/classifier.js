@@ -13,6 +13,11 @@ export function getBucket(hash, bucketCount) {
   return (hash >>> 0) % bucketCount;
 }
 
+/** Without this, a long address would score high or low for its length alone. */
+export function getGroupScale(hashCount) {
+  return 1 / Math.sqrt(hashCount || 1);
+}
+
 export function createTreeInputs(groupSums, measures) {
   return [groupSums.reduce((total, sum) => total + sum)].concat(groupSums, measures);
 }
@@ -36,7 +41,7 @@ function sumWeightLevels(weights, hashes) {
     const level = weights.charCodeAt(getBucket(hash, weights.length)) - ZERO_WEIGHT_CODE;
     sum += level * Math.abs(level);
   }
-  return sum;
+  return sum * getGroupScale(hashes.length);
 }
 
 /** The log-odds that `features` belong to a phishing link. */

@@ -3,6 +3,7 @@ import { measureLongestKeyword } from '../brands/occurrences.js';
 import { foldToAscii } from '../brands/skeleton.js';
 import { ORDINARY_SUBDOMAINS } from '../lists/subdomains.js';
 import { hashText } from './hash.js';
+import { measureSurprise } from './letterTables.js';
 import { hashGrams } from './nGrams.js';
 import { countMatches, measureText } from './textMeasures.js';
 
@@ -23,15 +24,16 @@ function hashLabel(text, namespace, wordHashes) {
   );
 }
 
-/** Punycode looks random, so accented names are read as plain letters and other alphabets are left out. */
-function listReadableLabels({ displayLabels }) {
-  return foldToAscii(displayLabels.replace(/[^\0-\u024f\u1e00-\u1eff]/g, '')).split('.');
-}
-
-export function extractHostFeatures(site) {
-  const labels = listReadableLabels(site);
+export function getModelledLabels({ displayLabels }) {
+  // Punycode looks random, so accented names are read as plain letters and other alphabets are left out.
+  const labels = foldToAscii(displayLabels.replace(/[^\0-\u024f\u1e00-\u1eff]/g, '')).split('.');
   const name = labels.pop();
   const subdomain = labels.filter((label) => !ORDINARY_SUBDOMAINS.has(label) && !YEAR.test(label)).join('.');
+  return { name, subdomain };
+}
+
+export function extractHostFeatures(site, letterTables) {
+  const { name, subdomain } = getModelledLabels(site);
   const text = `${subdomain}.${name}`;
   const nameText = measureText(name);
   const subdomainText = measureText(subdomain);
@@ -50,6 +52,8 @@ export function extractHostFeatures(site) {
     measures: [
       ...nameText.measures,
       ...subdomainText.measures,
+      ...measureSurprise(name, letterTables),
+      ...measureSurprise(subdomain, letterTables),
       countMatches(subdomain, /[^.]+/g),
       Number(site.ending.length === 2),
       Number(site.suffix === 'com'),
