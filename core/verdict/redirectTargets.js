@@ -2,12 +2,13 @@ import { decode as decodeBase64, isValid as isValidBase64 } from 'js-base64';
 import { decodePercentEscapes } from './percentEncoding.js';
 
 const MAX_DECODING_DEPTH = 3;
+const MIN_TARGET_LENGTH = '//a.co'.length;
 
 // Browsers accept backslashes and a missing slash after the scheme.
 const ABSOLUTE_URL = /^\s*(?:https?:[/\\]*|[/\\]{2})([^/\\\s].*)/i;
 const BARE_HOST_URL = /^(?:[a-z0-9-]{1,63}\.){1,8}[a-z]{2,24}(?:[/?#]|$)/i;
 const FILE_NAME = /^[^/?#]*\.(?:php|s?html?|aspx?|jspx?|cgi|cfm|do|action|pdf|jpe?g|png)(?:[/?#]|$)/i;
-const REDIRECT_PARAMETER = /^(?:u|url|goto|dest|destination|redir|redirect(?:[_-]?(?:to|ur[il]))?)$/i;
+const REDIRECT_PARAMETER = /^(?:url|goto|dest|destination|redir|redirect(?:[_-]?(?:to|ur[il]))?)$/i;
 // These say where the visitor came from, so nothing is opened from them.
 const ORIGIN_PARAMETER = /^(?:utm_\w+|ref|referr?er|ref_url|origin)$/i;
 // "aHR0c" is "http" in base64.
@@ -57,7 +58,9 @@ function findPathTargets({ host, pathname }) {
 export function findRedirectTargets(link) {
   // A single-page app keeps its query after the route, as in "#/login?next=".
   const fragment = link.hash.replace(/^#(?:!?\/(?!\/)[^?]*\?)?/, '');
-  const parameters = `${link.search.slice(1)}&${fragment}`.split('&').filter(Boolean);
+  const parameters = `${link.search.slice(1)}&${fragment}`
+    .split('&')
+    .filter(({ length }) => length >= MIN_TARGET_LENGTH);
   const targets = [...findPathTargets(link), ...parameters.map(findParameterTarget)];
   return [...new Set(targets.filter(Boolean))];
 }

@@ -41,11 +41,10 @@ export function createPathExamples(rows, random) {
       false,
     ),
   );
-  return (
-    [...rows, ...harmlessRows]
-      // A shortener or a form service chooses its own paths.
-      .filter(({ site }) => !site.redirectorKind && (site.platform || !site.publicationKind))
-      .map((row) => createExample(row, extractPathFeatures(row.site), getSourceWeight(row)))
-      .filter(({ features }) => features)
-  );
+  // A shortener or a form service chooses its own paths.
+  const hasOwnPath = ({ site }) =>
+    site.resource !== '/' && !site.redirectorKind && (site.platform || !site.publicationKind);
+  return [...rows, ...harmlessRows]
+    .filter(hasOwnPath)
+    .map((row) => createExample(row, extractPathFeatures(row.site), getSourceWeight(row)));
 }

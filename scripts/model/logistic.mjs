@@ -1,8 +1,8 @@
 import { getGroupScale } from '../../core/verdict/model/classifier.js';
 
-const EPOCH_COUNT = 5;
-const LEARNING_RATE = 0.5;
-const INITIAL_SQUARED_GRADIENT = 0.01;
+const EPOCH_COUNT = 6;
+const LEARNING_RATE = 0.3;
+const INITIAL_SQUARED_GRADIENT = 0.001;
 
 export const getProbability = (logOdds) => 1 / (1 + Math.exp(-logOdds));
 

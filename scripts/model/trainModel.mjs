@@ -1,7 +1,7 @@
 import { judge } from '../../core/verdict/index.js';
 import { combineScores } from '../../core/verdict/model/classifier.js';
 import { extractHostFeatures } from '../../core/verdict/model/hostFeatures.js';
-import { extractPathFeatures } from '../../core/verdict/model/pathFeatures.js';
+import { extractPathFeatures, hasPlainPath } from '../../core/verdict/model/pathFeatures.js';
 import { createHostExamples, createPathExamples, selectHostRows } from './examples.mjs';
 import { overlapsKnownDomains } from './labelledLinks.mjs';
 import { trainLetterTables } from './letterTables.mjs';
@@ -13,7 +13,7 @@ const SEED = 14;
 const HOST_BUCKET_COUNT = 131071;
 const PATH_BUCKET_COUNT = 65521;
 // The share of legitimate links that the model may flag. The rules take most of the product's 2%.
-const FALSE_ALARM_BUDGET = 0.007;
+const FALSE_ALARM_BUDGET = 0.0073;
 
 /** What the rules make of a row before the model is asked: 'flagged', 'trusted' or 'undecided'. */
 function getRuleOutcome({ link, site }) {
@@ -41,8 +41,8 @@ export function trainModel(rows) {
       extractHostFeatures(row.site, letterTablesByFold[row.fold]),
       row.fold,
     );
-    const pathFeatures = extractPathFeatures(row.site);
-    return pathFeatures ? combineScores(hostScore, path.scoreOutOfFold(pathFeatures, row.fold)) : hostScore;
+    if (hasPlainPath(row.site)) return hostScore;
+    return combineScores(hostScore, path.scoreOutOfFold(extractPathFeatures(row.site), row.fold));
   }
 
   const legitimateScores = rows

@@ -1,6 +1,7 @@
 import memoizeOne from 'memoize-one';
 import punycode from 'punycode/punycode.js';
 import { isBrandDomain, isImitatedBrandDomain } from '../brands/catalog.js';
+import { parseLink } from '../link.js';
 import { listParentHosts } from '../lists/addressList.js';
 import { KNOWN_DOMAINS } from '../lists/knownDomains.generated.js';
 import { OPERATOR_DOMAINS } from '../lists/operators.js';
@@ -53,6 +54,12 @@ function removeTrackingParameters(search) {
   return search.replace(TRACKING_PARAMETER, '').replace(/^&/, '?');
 }
 
+/** "example.com." is the same site as "example.com". */
+function removeTrailingDot(link) {
+  if (!link.host.endsWith('.')) return link;
+  return parseLink(`https://${link.host.slice(0, -1)}${link.pathname}${link.search}${link.hash}`) ?? link;
+}
+
 function decodeHost(host) {
   try {
     return punycode.toUnicode(host);
@@ -69,11 +76,13 @@ function decodeHost(host) {
  * - `isVetted`: a registry or a brand list vouches for the name, so it is not searched for tricks.
  * - `resource`: what follows the host, without tracking parameters. `path` is decoded and in lower case.
  */
-export const describeSite = memoizeOne((link) => {
+export const describeSite = memoizeOne((writtenLink) => {
+  const link = removeTrailingDot(writtenLink);
   const host = link.domain.startsWith('www.') ? link.host : link.host.replace(/^(?:www\.)+/, '');
   const parentHosts = listParentHosts(host);
   const isGovernment = parentHosts.some((parentHost) => GOVERNMENT_SUFFIXES.has(parentHost));
   const platform = isGovernment ? null : findPlatform(link, parentHosts);
+  const ownHosts = platform ? [] : parentHosts.filter((parentHost) => parentHost.endsWith(link.domain));
   const suffix = platform ?? link.publicSuffix;
   const labels = link.isIp ? '' : host.slice(0, -suffix.length - 1);
   // Servers ignore doubled slashes and decode escapes, so neither may hide a listed path.
@@ -100,7 +109,7 @@ export const describeSite = memoizeOne((link) => {
     displayLabels: labels && displayHost.split('.', labels.split('.').length).join('.'),
     name: labels.slice(nameStart),
     subdomain: labels.slice(0, Math.max(0, nameStart - 1)),
-    isKnown: isGovernment || (platform === null && isKnownDomain(link.domain)),
-    isVetted: isGovernment || VETTED_SUFFIX.test(suffix) || (platform === null && isBrandDomain(link.domain)),
+    isKnown: isGovernment || ownHosts.some(isKnownDomain),
+    isVetted: isGovernment || VETTED_SUFFIX.test(suffix) || ownHosts.some(isBrandDomain),
   };
 });

@@ -1,4 +1,5 @@
 import { hasHash } from '../lists/bloomFilter.js';
+import { groupBy } from '../lists/groupBy.js';
 import { ACCOUNT_WORDS, CHARGE_WORDS, COMPANION_WORDS, PAYING_WORDS } from '../lists/lureWords.js';
 import { WORD_FILTER } from '../lists/words.generated.js';
 import { hashText } from '../model/hash.js';
@@ -22,7 +23,7 @@ export function isInsideLongerWord(text, start, end) {
   return false;
 }
 
-/** Whether `text` is one lure word or several joined: "login", "securelogin". */
+/** Whether `text` is one lure word or two joined: "login", "securelogin". */
 export function isLurePhrase(text) {
   if (LURE_WORDS.has(text)) return true;
   for (let length = 2; length < text.length - 1; length += 1) {
@@ -31,21 +32,32 @@ export function isLurePhrase(text) {
   return false;
 }
 
+const getPairKey = (text, index) => text.charCodeAt(index) * 128 + text.charCodeAt(index + 1);
+
+/** Makes a function that lists which of `words` stand in a text, without overlap. */
 function createWordFinder(words) {
-  const pattern = new RegExp([...words].sort((first, second) => second.length - first.length).join('|'), 'g');
-  return (text) =>
-    Array.from(text.matchAll(pattern))
-      .filter((match) => !isInsideLongerWord(text, match.index, match.index + match[0].length))
-      .map((match) => match[0]);
+  const wordsByPair = groupBy(
+    [...words].sort((first, second) => second.length - first.length),
+    (word) => getPairKey(word, 0),
+  );
+  const findWordAt = (text, index) =>
+    wordsByPair.get(getPairKey(text, index))?.find((word) => text.startsWith(word, index));
+
+  return (text) => {
+    const foundWords = [];
+    for (let index = 0; index < text.length - 1; index += 1) {
+      const word = findWordAt(text, index);
+      if (!word || isInsideLongerWord(text, index, index + word.length)) continue;
+      foundWords.push(word);
+      index += word.length - 1;
+    }
+    return foundWords;
+  };
 }
 
 export const findAccountWords = createWordFinder(ACCOUNT_WORDS);
 export const findChargeWords = createWordFinder(CHARGE_WORDS);
 export const findPayingWords = createWordFinder(PAYING_WORDS);
 
-const findRequestWords = createWordFinder([...ACCOUNT_WORDS, ...PAYING_WORDS]);
-
-/** Whether `text` speaks of signing in or of paying. */
-export function hasRequestWord(text) {
-  return findRequestWords(text).length > 0;
-}
+/** A request word speaks of signing in or of paying. */
+export const findRequestWords = createWordFinder([...ACCOUNT_WORDS, ...PAYING_WORDS]);

@@ -2,7 +2,7 @@ import { DIRECTORY_BRANDS } from '../lists/brands/directory.generated.js';
 import { FINANCE_BRANDS } from '../lists/brands/finance.js';
 import { ONLINE_BRANDS } from '../lists/brands/online.js';
 import { SERVICE_BRANDS } from '../lists/brands/services.js';
-import { parseList } from '../lists/parseList.js';
+import { parseLine } from '../lists/parseList.js';
 
 /**
  * A row is `name | keywords | own domains`, the main domain first. A keyword that ends in "?" is
@@ -17,7 +17,7 @@ function parseBrands(text, isImitated) {
       return {
         name: columns[0],
         keywords: columns[1].split(' '),
-        domains: parseList(columns[2]),
+        domains: parseLine(columns[2]),
         isImitated,
       };
     });
@@ -33,6 +33,9 @@ export const KEYWORDS = BRANDS.flatMap((brand) =>
     brand,
   })),
 );
+
+// Reversed, so that an often imitated brand wins over its own entry in the directory.
+export const KEYWORDS_BY_TEXT = new Map(KEYWORDS.map((keyword) => [keyword.text, keyword]).reverse());
 
 const IMITATED_DOMAINS = new Set(IMITATED_BRANDS.flatMap((brand) => brand.domains));
 const BRAND_DOMAINS = new Set(BRANDS.flatMap((brand) => brand.domains));

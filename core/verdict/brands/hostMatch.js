@@ -1,5 +1,5 @@
 import memoizeOne from 'memoize-one';
-import { hasRequestWord, isInsideLongerWord, isLurePhrase, isOrdinaryWord } from '../address/words.js';
+import { findRequestWords, isInsideLongerWord, isLurePhrase, isOrdinaryWord } from '../address/words.js';
 import { OPEN_COUNTRY_ENDINGS } from '../lists/suffixes.js';
 import { findOccurrences } from './occurrences.js';
 import { foldToAscii } from './skeleton.js';
@@ -25,9 +25,10 @@ function describeContext(text, start, end) {
     .split('.')[0]
     .split(/[^a-z]+/);
   const attachedWords = [wordsBefore[wordsBefore.length - 1], wordsAfter[0]];
-  const hasRequest = hasRequestWord(`${text.slice(0, start)}-${text.slice(end)}`);
+  const hasRequest = findRequestWords(`${text.slice(0, start)}-${text.slice(end)}`).length > 0;
   return {
     standsAlone: attachedWords.every((word) => word === '' || word === 'my' || isLurePhrase(word)),
+    hasOneExtraLetter: attachedWords.join('').length === 1,
     hasRequest,
     hasLure: hasRequest || wordsBefore.some(isLurePhrase) || wordsAfter.some(isLurePhrase),
     isWholeName: end === text.length && start === text.lastIndexOf('.') + 1,
@@ -52,7 +53,9 @@ function findForeignSubstitutions({ keyword, start, end }, { text, site }) {
 function classifyDisguise({ keyword, start, end }, { found }, { text }, context) {
   const { length } = keyword.text;
   const isConvincing = keyword.brand.isImitated
-    ? length >= MIN_ALTERED_LENGTH || context.hasRequest || (!keyword.isAmbiguous && context.hasLure)
+    ? length >= MIN_ALTERED_LENGTH ||
+      context.hasRequest ||
+      (!keyword.isAmbiguous && (context.hasLure || (context.isWholeName && length > 3)))
     : length > MIN_EMBEDDED_LENGTH && (context.hasRequest || (context.isWholeName && found <= '~'));
   if (!isConvincing) return null;
   if (found > '~') return 'foreignLetters';
@@ -67,12 +70,16 @@ function spellsBrandDomain({ keyword, start }, text) {
 
 function classifyPlainName(occurrence, { text, site }, context) {
   const { isAmbiguous, brand } = occurrence.keyword;
+  // That is a typo, which has a more exact reason.
+  if (context.hasOneExtraLetter) return null;
   const isInSubdomain = text.includes('.', occurrence.end);
   if (isInSubdomain && spellsBrandDomain(occurrence, text)) return 'domainInSubdomain';
   if (context.isWholeName && site.abusedSuffix) return 'otherEnding';
   if (isAmbiguous && !(brand.isImitated ? context.hasLure : context.hasRequest)) return null;
   if (isInSubdomain) return 'subdomain';
-  if (!context.isWholeName || site.platform) return 'brandPlusWord';
+  const isOwnSpelling =
+    !site.name.includes('-') || brand.domains.some((domain) => domain.startsWith(site.name));
+  if (!context.isWholeName || site.platform || !isOwnSpelling) return 'brandPlusWord';
 
   // Brands hold their name under most national endings, far more than any list records.
   const isNational = site.ending.length === 2 && !OPEN_COUNTRY_ENDINGS.has(site.ending);
@@ -103,10 +110,22 @@ function matchKeyword(host) {
   return null;
 }
 
+/** Each label, each word, and each word without a request word that is joined to it. */
+function listTypoCandidates(text) {
+  const words = text.split(/[^a-z]+/);
+  const [requestWord] = findRequestWords(text);
+  const stems = requestWord ? words.flatMap((word) => word.split(requestWord)) : [];
+  return new Set(
+    text
+      .split('.')
+      .concat(words, stems)
+      .filter((word) => word.length >= MIN_ALTERED_LENGTH && !isOrdinaryWord(word)),
+  );
+}
+
 function matchTypo(text) {
-  const hasRequest = hasRequestWord(text);
-  for (const word of new Set(text.split('.').concat(text.split(/[^a-z]+/)))) {
-    if (word.length < MIN_ALTERED_LENGTH || isOrdinaryWord(word)) continue;
+  for (const word of listTypoCandidates(text)) {
+    const hasRequest = findRequestWords(text.replace(word, '-')).length > 0;
     const keyword = findMisspeltKeyword(word.replace(/-/g, ''), hasRequest);
     if (!keyword) continue;
 

@@ -1,15 +1,13 @@
+import { groupBy } from '../lists/groupBy.js';
 import { KEYWORDS } from './catalog.js';
 import { alignKeyword, getSkeleton } from './skeleton.js';
 
 const PREFIX_LENGTH = 3;
 
-const ENTRIES_BY_PREFIX = new Map();
-for (const keyword of KEYWORDS) {
-  const skeleton = getSkeleton(keyword.text);
-  const prefix = skeleton.slice(0, PREFIX_LENGTH);
-  if (!ENTRIES_BY_PREFIX.has(prefix)) ENTRIES_BY_PREFIX.set(prefix, []);
-  ENTRIES_BY_PREFIX.get(prefix).push({ keyword, skeleton });
-}
+const ENTRIES_BY_PREFIX = groupBy(
+  KEYWORDS.map((keyword) => ({ keyword, skeleton: getSkeleton(keyword.text) })),
+  ({ skeleton }) => skeleton.slice(0, PREFIX_LENGTH),
+);
 
 function listCharacterIndexes(text) {
   return text.split('').flatMap((character, index) => (character === '.' || character === '-' ? [] : index));

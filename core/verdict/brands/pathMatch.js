@@ -1,36 +1,37 @@
 import { findAccountWords } from '../address/words.js';
-import { KEYWORDS } from './catalog.js';
+import { parseSet } from '../lists/parseList.js';
+import { KEYWORDS_BY_TEXT } from './catalog.js';
 
-// Kits keep the brand near the front, and the limit bounds the work on a very long path.
-const MAX_SEGMENT_COUNT = 12;
 // A segment with more words is the title of an article.
 const MAX_SEGMENT_WORDS = 4;
-// Sites name these when they offer "Sign in with …" or link to their own profile.
-const INTEGRATION_SEGMENT =
-  /^(?:o?auth\d?|log-?in|sign-?in|connect|social|sso|accounts?|users?|api|integrations?|blog|news|help|docs|tags?|category|reviews?|wiki)$/;
 
-const KEYWORDS_BY_TEXT = new Map(
-  KEYWORDS.filter(({ brand }) => brand.isImitated).map((keyword) => [keyword.text, keyword]),
-);
+// Below these, honest sites offer "Sign in with …" or "Pay with …", or write about a brand.
+const HONEST_PARENT_SEGMENTS = parseSet(`
+auth oauth oauth2 login log-in signin sign-in connect social sso account accounts user users api integration
+integrations pay payment payments checkout cart order donate blog news help docs tag tags category wiki
+`);
 
-function findSegmentBrand(segment, remainingPath) {
-  const words = segment.split(/[^a-z0-9]+/);
-  const keyword = KEYWORDS_BY_TEXT.get(words.find((word) => KEYWORDS_BY_TEXT.has(word)));
-  if (!keyword) return null;
-
-  const { brand, isAmbiguous } = keyword;
-  if (brand.domains.some((domain) => `.${segment}.`.includes(`.${domain}.`))) return brand;
-  const isDirectoryName = words.length <= (isAmbiguous ? 1 : MAX_SEGMENT_WORDS);
-  return isDirectoryName && !isAmbiguous && findAccountWords(remainingPath).length > 0 ? brand : null;
+function findKeyword(words) {
+  return [words.join(''), ...words]
+    .map((word) => KEYWORDS_BY_TEXT.get(word))
+    .find((keyword) => keyword?.brand.isImitated);
 }
 
 /** The brand whose domain or sign-in page `path` mimics, or null. Naming a brand is not enough. */
 export function matchBrandInPath(path) {
-  const segments = path.split('/', MAX_SEGMENT_COUNT).filter(Boolean);
+  const segments = path.split('/').filter(Boolean);
   for (const [index, segment] of segments.entries()) {
-    if (INTEGRATION_SEGMENT.test(segment)) return null;
-    const brand = findSegmentBrand(segment, segments.slice(index).join('/'));
-    if (brand) return brand;
+    const words = segment.split(/[^a-z0-9]+/);
+    const keyword = findKeyword(words);
+    if (!keyword) continue;
+    if (keyword.brand.domains.some((domain) => `.${segment}.`.includes(`.${domain}.`))) return keyword.brand;
+
+    const isSignInPage =
+      !keyword.isAmbiguous &&
+      words.length <= MAX_SEGMENT_WORDS &&
+      !segments.slice(0, index).some((parent) => HONEST_PARENT_SEGMENTS.has(parent)) &&
+      findAccountWords(segments.slice(index).join('/').replace(keyword.text, '/')).length > 0;
+    if (isSignInPage) return keyword.brand;
   }
   return null;
 }

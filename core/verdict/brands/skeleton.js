@@ -1,7 +1,19 @@
 import { remove as removeConfusables } from 'confusables';
 
 // "m" and "w" expand, as in Unicode's skeletons. Contracting "rn" would hide the brand in "yournetflix".
-const ASCII_FOLDS = { 0: 'o', 1: 'l', i: 'l', 3: 'e', 4: 'a', 5: 's', m: 'rn', w: 'vv' };
+const ASCII_FOLDS = {
+  0: 'o',
+  1: 'l',
+  i: 'l',
+  3: 'e',
+  4: 'a',
+  5: 's',
+  7: 't',
+  8: 'b',
+  9: 'g',
+  m: 'rn',
+  w: 'vv',
+};
 
 /** A form that is the same for ASCII texts that look alike. */
 export function getSkeleton(text) {

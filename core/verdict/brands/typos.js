@@ -1,14 +1,15 @@
 import measureDistance from 'damerau-levenshtein';
-import { KEYWORDS } from './catalog.js';
+import { groupBy } from '../lists/groupBy.js';
+import { KEYWORDS, KEYWORDS_BY_TEXT } from './catalog.js';
 
 const MAX_DISTANCE = 2;
 
 /** A flat distance of 2 would match most short names, so the allowance grows with the keyword. */
-function getAllowedDistance({ text, isAmbiguous, brand }, hasLure) {
-  if (!brand.isImitated) return text.length >= (hasLure ? 8 : 10) ? 1 : 0;
-  if (isAmbiguous) return text.length >= (hasLure ? 6 : 9) ? 1 : 0;
-  if (text.length >= (hasLure ? 8 : 9)) return MAX_DISTANCE;
-  return text.length >= (hasLure ? 5 : 6) ? 1 : 0;
+function getAllowedDistance({ text, isAmbiguous, brand }, hasRequest) {
+  if (!brand.isImitated) return text.length >= (hasRequest ? 8 : 10) ? 1 : 0;
+  if (isAmbiguous) return text.length >= (hasRequest ? 6 : 9) ? 1 : 0;
+  if (text.length >= (hasRequest ? 8 : 9)) return MAX_DISTANCE;
+  return text.length >= 5 ? 1 : 0;
 }
 
 function getLetterMask(text) {
@@ -23,43 +24,47 @@ function hasAtMostBits(mask, bitCount) {
   return remainingBits === 0;
 }
 
-// A misspelling that fools a reader keeps the first letter, or swaps it with the second.
-const TARGETS_BY_INITIAL = new Map();
-for (const keyword of KEYWORDS.filter((candidate) => getAllowedDistance(candidate, true) > 0)) {
-  const initial = keyword.text[0];
-  if (!TARGETS_BY_INITIAL.has(initial)) TARGETS_BY_INITIAL.set(initial, []);
-  TARGETS_BY_INITIAL.get(initial).push({
-    keyword,
-    length: keyword.text.length,
-    mask: getLetterMask(keyword.text),
-  });
-}
+const TARGETS = KEYWORDS.filter((keyword) => getAllowedDistance(keyword, true) > 0).map((keyword) => ({
+  keyword,
+  mask: getLetterMask(keyword.text),
+}));
+// One edit leaves the first or the last letter in place.
+const TARGETS_BY_FIRST_LETTER = groupBy(TARGETS, ({ keyword }) => keyword.text[0]);
+const TARGETS_BY_LAST_LETTER = groupBy(
+  TARGETS.filter(({ keyword }) => !keyword.isAmbiguous),
+  ({ keyword }) => keyword.text.slice(-1),
+);
 
-function isMisspelling(word, mask, target, hasLure) {
+function isMisspelling(word, mask, target, hasRequest) {
   const { text } = target.keyword;
-  const keepsOutline = word[0] === text[0] && word.length >= text.length - 1;
+  // Five letters are one edit from many honest names, so only a swapped or doubled letter counts.
+  if (text.length === 5 && !hasRequest && mask !== target.mask) return false;
+
+  const keepsOutline = word[0] === text[0] && word.length >= Math.min(text.length - 1, 9);
   const allowedDistance = Math.min(
-    getAllowedDistance(target.keyword, hasLure),
+    getAllowedDistance(target.keyword, hasRequest),
     keepsOutline ? MAX_DISTANCE : 1,
   );
   return (
-    // An edit removes at most one letter and adds at most one, which rules out most targets cheaply.
-    hasAtMostBits(target.mask & ~mask, allowedDistance) &&
+    Math.abs(word.length - text.length) <= allowedDistance &&
     hasAtMostBits(mask & ~target.mask, allowedDistance) &&
-    word !== text &&
     measureDistance(word, text).steps <= allowedDistance
   );
 }
 
-/** The brand keyword that `word` misspells, or null. `hasLure` allows a looser match. */
-export function findMisspeltKeyword(word, hasLure) {
+/** The brand keyword that `word` misspells, or null. `hasRequest` allows a looser match. */
+export function findMisspeltKeyword(word, hasRequest) {
+  // One brand is not a misspelling of another, as PayPal is not of PayPay.
+  if (KEYWORDS_BY_TEXT.has(word)) return null;
+
   const mask = getLetterMask(word);
-  const findTarget = (initial) =>
-    TARGETS_BY_INITIAL.get(initial)?.find(
-      (target) =>
-        Math.abs(target.length - word.length) <= MAX_DISTANCE && isMisspelling(word, mask, target, hasLure),
-    );
-  return (findTarget(word[0]) ?? findTarget(word[1]))?.keyword ?? null;
+  // An edit removes at most one letter, which rules out most targets cheaply.
+  const isTarget = (target) =>
+    hasAtMostBits(target.mask & ~mask, MAX_DISTANCE) && isMisspelling(word, mask, target, hasRequest);
+  const target =
+    TARGETS_BY_FIRST_LETTER.get(word[0])?.find(isTarget) ??
+    TARGETS_BY_LAST_LETTER.get(word.slice(-1))?.find(isTarget);
+  return target?.keyword ?? null;
 }
 
 /** The range of `word` that differs from `keywordText`; for a dropped letter, the letter beside the gap. */

@@ -9,10 +9,10 @@ export const tldCheck = {
   inspectLink(link) {
     if (link.isIp) return null;
 
-    const { abusedSuffix, isKnown } = describeSite(link);
+    const { abusedSuffix, isKnown, isVetted } = describeSite(link);
     if (!abusedSuffix) return createPass('ordinary');
     const params = { ending: abusedSuffix };
-    if (isKnown) return createPass('knownSite', params);
+    if (isKnown || isVetted) return createPass('knownSite', params);
     return createWarning(FILE_NAME_ENDINGS.includes(abusedSuffix) ? 'fileName' : 'abused', params);
   },
 };

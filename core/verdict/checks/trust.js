@@ -17,10 +17,10 @@ function hasNameWarning({ homoglyph, lookalike, tld, length }) {
 
 /** A borrowed brand may be a fan or a reseller. It takes a second, independent sign to call it impersonation. */
 function isImpersonation({ kind, keyword, hasRequest }, site) {
+  if (kind === 'domainInSubdomain') return true;
   const isThrowaway =
     site.abusedSuffix !== null || (site.publicationKind !== null && site.name !== keyword.text);
-  const signs = [kind === 'domainInSubdomain', hasRequest, isThrowaway].filter(Boolean);
-  return signs.length >= (keyword.isAmbiguous ? 2 : 1);
+  return keyword.isAmbiguous ? hasRequest && isThrowaway : hasRequest || isThrowaway;
 }
 
 function explainScamLikePart(part, { labels }) {

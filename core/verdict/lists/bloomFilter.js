@@ -4,7 +4,7 @@ export const ZERO_CHARACTER_CODE = 48;
 export const PROBE_COUNT = 8;
 
 export function getBitIndex(hash, probe, bitCount) {
-  return ((hash >>> 0) + probe * ((hash >>> 13) + probe)) % bitCount;
+  return ((hash & 0x3fffffff) + probe * ((hash >>> 13) + probe)) % bitCount;
 }
 
 export function hasHash(filter, hash) {

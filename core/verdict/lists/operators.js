@@ -43,6 +43,12 @@ tripadvisor.{com,de,fr,it,es,co.uk} yelp.com eventbrite.{com,ca,de,fr,es,it,ie,c
 dice.fm seetickets.com tickettailor.com pretix.eu ti.to lu.ma luma.com meetup.com gs1.org line.me
 `;
 
+const EVENTS_AND_GIVING = `
+cvent.com whova.com swapcard.com bizzabo.com sessionize.com papercall.io pretalx.com easychair.org humanitix.com
+weezevent.com sympla.com.br peatix.com tiqets.com getyourguide.com izi.travel smartify.org bloombergconnects.org
+donorbox.org givebutter.com helloasso.com betterplace.org tithe.ly pushpay.com
+`;
+
 export const OPERATOR_DOMAINS = parseSet(
-  PARKING + TOLLS_AND_CHARGING + TAX_AND_PUBLIC_SERVICES + MENUS_AND_TICKETS,
+  PARKING + TOLLS_AND_CHARGING + TAX_AND_PUBLIC_SERVICES + MENUS_AND_TICKETS + EVENTS_AND_GIVING,
 );

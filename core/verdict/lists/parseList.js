@@ -1,14 +1,19 @@
-/** Splits a list at white space and expands braces as a shell does: "a.{com,de}" is a.com and a.de. */
+function expandBraces(entry) {
+  const [prefix, endings] = entry.split('{');
+  if (!endings) return entry;
+  return endings
+    .slice(0, -1)
+    .split(',')
+    .map((ending) => prefix + ending);
+}
+
+/** Splits a line at spaces and expands braces as a shell does: "a.{com,de}" is a.com and a.de. */
+export function parseLine(line) {
+  return line.includes('{') ? line.split(' ').flatMap(expandBraces) : line.split(' ');
+}
+
 export function parseList(text) {
-  return text
-    .split('\n')
-    .flatMap((line) => line.split(' '))
-    .filter(Boolean)
-    .flatMap((entry) => {
-      if (!entry.endsWith('}')) return entry;
-      const [prefix, endings] = entry.slice(0, -1).split('{');
-      return endings.split(',').map((ending) => prefix + ending);
-    });
+  return text.split('\n').flatMap(parseLine).filter(Boolean);
 }
 
 export function parseSet(text) {

@@ -5,7 +5,7 @@ import { parseSet } from './parseList.js';
 export const HOSTING_DOMAINS = parseSet(`
 weebly.com weeblysite.com wpcomstaging.com home.blog godaddysites.com jimdofree.com
 jimdosite.com mystrikingly.com strikingly.com site123.me yolasite.com webs.com tripod.com ucoz.{com,net,ru,org}
-narod.ru at.ua webnode.{com,page,fr,es,it,cz,pt,nl,mx,co.uk,com.br} tilda.ws mozello.com mozellosite.com
+at.ua webnode.{com,page,fr,es,it,cz,pt,nl,mx,co.uk,com.br} tilda.ws mozello.com mozellosite.com
 ukit.me simdif.com sitey.me webstarts.com website2.me websites.co.in bravesites.com jigsy.com snappages.site
 webwave.dev hpage.com page.tl zohosites.{com,eu,in} odoo.com bitrix24.{site,shop} zyrosite.com
 hostingersite.com 000webhostapp.com myportfolio.com mobirisesite.com renderforestsites.com dorik.io
@@ -39,7 +39,7 @@ onmypc.{net,org,us,info,biz} mefound.com dsmtp.com ikwb.com justdied.com longmus
 ocry.com ddnss.eu netsons.org univer.se codesandbox.io
 `);
 
-/** Services with one domain for each country or server. */
+/** Byethost's numbered servers, and the country aliases that Blogger no longer hands out. */
 export const HOSTING_FAMILY = /^(?:blogspot\.(?:com?\.)?[a-z]{2}|byethost\d*\.com)$/;
 
 export const PUBLIC_FORMS = parseAddressList(`
@@ -68,12 +68,12 @@ my.visme.co docs.zoom.us/doc/
 `);
 
 /**
- * Blog, listing, ordering and event services that lay out each tenant's text in their own templates. Such a tenant
+ * Blog, listing, shop and event services that lay out each tenant's text in their own templates. Such a tenant
  * inherits no trust: it is an unknown site, judged by its own name.
  */
 export const TEMPLATE_DOMAINS = parseSet(`
 blogspot.com wordpress.com tumblr.com substack.com medium.com livejournal.com typepad.com over-blog.com
 hatenablog.com tistory.com blogfa.com mihanblog.com blogsky.com business.site negocio.site metro.{rest,bar,biz}
 eatbu.com ueniweb.com upmenusite.com goomer.app menudino.com ola.click
-splashthat.com heysummit.com sched.com eventsair.com
+splashthat.com heysummit.com sched.com eventsair.com myshopify.com mitiendanube.com jimdo.com
 `);

@@ -14,7 +14,8 @@ chilp.it clc.{am,to} cl.gy hyp.ae rotf.lol urlis.net ln.run snip.link swiy.co li
 iplogger.{org,com,ru,co} grabify.link page.link app.link app.goo.gl onelink.me sng.link go.link adj.st
 yip.su bitly.{net,lc} pulse.ly one.link tiny.ie tinyurl.mobi urly.it urlz.de shorturl.me short-link.me
 shortlink.uk s.yam.com b.link mub.me inx.lv wa.link
-s.free.fr share.google linkedin.com/{slink,redir/} ct.sendgrid.net list-manage.com/track/ mandrillapp.com/track/
+translate.google.com/{translate,website} s.free.fr
+share.google linkedin.com/{slink,redir/} ct.sendgrid.net list-manage.com/track/ mandrillapp.com/track/
 awstrack.me rs6.net hubspotlinks.com klclick.com sendibt2.com sendibt3.com sendibm1.com mjt.lu
 doubleclick.net googleadservices.com bing.com/ck/ baidu.com/link google.com/{url,amp/,aclk}
 `);

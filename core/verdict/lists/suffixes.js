@@ -10,7 +10,7 @@ my.id biz.id web.id sa.com za.com ru.com
 
 /** Only a country's own authorities can register under these. */
 export const GOVERNMENT_SUFFIXES = parseSet(`
-gov mil gov.uk nhs.uk police.uk gov.scot gov.wales gov.ie gouv.fr gob.es gov.it gov.pt gov.pl gv.at admin.ch
+gov mil gov.uk nhs.uk police.uk gov.scot mygov.scot gov.wales gov.ie gouv.fr gob.es gov.it gov.pt gov.pl gv.at admin.ch
 gc.ca gov.au govt.nz go.jp lg.jp go.kr gov.sg gov.hk gov.tw gov.il gov.ae
 `);
 

@@ -10,7 +10,7 @@ const HARMLESS_PATH_SCORE = -0.5;
 const PATH_WEIGHT = 1.2;
 
 export function getBucket(hash, bucketCount) {
-  return (hash >>> 0) % bucketCount;
+  return (hash & 0x7fffffff) % bucketCount;
 }
 
 /** Without this, a long address would score high or low for its length alone. */

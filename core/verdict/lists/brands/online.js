@@ -82,7 +82,7 @@ Nintendo | nintendo | nintendo.{com,net,de,fr,es,it,co.jp,co.uk,com.au}
 Garena | garena? | garena.com
 bet365 | bet365 | bet365.{com,es,it,de,com.au}
 Booking.com | booking? | booking.com
-Airbnb | airbnb | airbnb.{com,ca,de,fr,it,es,nl,pt,pl,ie,ch,at,be,se,dk,jp,mx,co.uk,co.in,co.nz,com.au,com.br}
+Airbnb | airbnb | airbnb.{com,ca,de,fr,it,es,nl,pt,pl,ie,ch,at,be,se,dk,jp,mx,co.uk,co.in,co.nz,com.au,com.br} abnb.me
 Uber | uber? ubereats | uber.com ubereats.com
 Ticketmaster | ticketmaster | ticketmaster.{com,ca,de,fr,it,es,nl,be,ie,at,ch,se,no,dk,fi,pl,cz,co.uk,co.nz,com.au,com.mx}
 Norton | norton? | norton.com

@@ -97,7 +97,7 @@ GOV.UK | govuk | gov.uk
 NHS | nhs? | nhs.uk
 TV Licensing | tvlicensing | tvlicensing.co.uk
 Canada Revenue Agency | cra? canadarevenue | canada.ca
-myGov | mygov | my.gov.au mygov.{in,scot}
+myGov | mygov | my.gov.au mygov.in
 Australian Taxation Office | ato? | ato.gov.au
 Impots.gouv.fr | impots? impotsgouv | impots.gouv.fr
 ANTAI | antai | antai.gouv.fr
