@@ -10,7 +10,6 @@ import { Chip } from '../Chip';
 import { IconTile } from '../IconTile';
 import { CertificateDetails } from './CertificateDetails';
 import { CertificateHeadline } from './CertificateHeadline';
-import { getUnsentReason } from './unsentReason';
 
 const MAX_HOST_LENGTH = 60;
 
@@ -87,9 +86,7 @@ function NotVerifiedState({ icon, title, message }) {
 
 function CertificateState({ link, certificate, isChecking, isVerdictSafe, onRecheck }) {
   if (!link.certificateHost) {
-    return (
-      <NotVerifiedState icon="eye-off-outline" {...getText(`certificate.unsent.${getUnsentReason(link)}`)} />
-    );
+    return <NotVerifiedState icon="eye-off-outline" {...getText(`certificate.unsent.${link.skipReason}`)} />;
   }
   if (certificate?.valid) return <ValidState certificate={certificate} isVerdictSafe={isVerdictSafe} />;
   if (certificate) return <InvalidState certificate={certificate} />;

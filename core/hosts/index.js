@@ -37,7 +37,8 @@ export function isPublicIpAddress(address) {
   if (!ipaddr.IPv4.isValidFourPartDecimal(address) && !ipaddr.IPv6.isValid(address)) return false;
 
   const parsedAddress = ipaddr.parse(address);
-  const isInRange = (range) => parsedAddress.match(ipaddr.parseCIDR(range));
+  const AddressFamily = parsedAddress.kind() === 'ipv4' ? ipaddr.IPv4 : ipaddr.IPv6;
+  const isInRange = (range) => parsedAddress.match(AddressFamily.parseCIDR(range));
   if (parsedAddress.kind() === 'ipv6' && !isInRange(GLOBAL_UNICAST_RANGE)) return false;
   return !RESERVED_RANGES_BY_KIND[parsedAddress.kind()].some(isInRange);
 }

@@ -29,8 +29,8 @@ function toCheckResult(code, finding) {
   return { code, status, applies: Boolean(finding), reason, params, floor };
 }
 
-function toLinkResult({ link: { href, host, domain }, verdict, certificateHost, disguise }) {
-  return { href, host, domain, verdict, certificateHost, disguise };
+function toLinkResult({ link: { href, host, domain }, verdict, certificateHost, skipReason, disguise }) {
+  return { href, host, domain, verdict, certificateHost, skipReason, disguise };
 }
 
 function toPaymentResult({ payee, city, country, account, amount, currency }) {
@@ -86,9 +86,10 @@ function judgeContent(payload, content, { certificateOf, earlierPayees } = {}) {
  * - `checks`: 14 of `{ code, status, applies, reason, params }`.
  * - `hosts`: the ASCII host names whose certificates it wants, 5 at most.
  * - `links`: the link that Open would open (a link payload's own, else the worst), then the rest, worst first.
- *   Each is `{ href, host, domain, verdict, certificateHost, disguise }`. `certificateHost` is null
- *   when the host is not in `hosts`. `disguise` is null or `{ displayHost, markedIndexes, brand, brandDomain }`;
- *   the indexes count code points of `displayHost`, and the brand members may be null.
+ *   Each is `{ href, host, domain, verdict, certificateHost, skipReason, disguise }`. For a host that is not
+ *   in `hosts`, `certificateHost` is null and `skipReason` says why. `disguise` is null or
+ *   `{ displayHost, markedIndexes, brand, brandDomain }`; the indexes count code points of `displayHost`,
+ *   and the brand members may be null.
  * - `fields`: `{ name, value, isSecret, isMonospace }`, where `name` is a key under `payloads.fields`. A field
  *   with `valueKey` in place of `value` names a key under `payloads.values`.
  * - `payment`: null or `{ payee, city, country, account, amount, currency }`, each a string or null.

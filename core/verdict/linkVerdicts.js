@@ -37,7 +37,7 @@ function addTargetFindings(findings, [worstTarget], isTruncated) {
 
 /**
  * Runs the checks on each link of `content`. Returns `hosts`; `worstFindings`, those of the worst link; and
- * `judgedLinks`, each `{ link, certificateHost, certificate, disguise, findings, verdict }`, in display order.
+ * `judgedLinks` in display order: `{ link, certificateHost, skipReason, certificate, disguise, findings, verdict }`.
  */
 export function judgeLinks(content, payloadFindings, getCertificate) {
   if (content.links.length === 0) return { hosts: [], worstFindings: {}, judgedLinks: [] };
@@ -52,7 +52,7 @@ export function judgeLinks(content, payloadFindings, getCertificate) {
 
   function judgeLink({ link, targets = [], isTruncated = false }) {
     const judgedTargets = targets.map((target) => judgeLink({ link: target })).sort(compareLinks);
-    const { certificateHost = null, skipReason } = lookups.get(link) ?? {};
+    const { certificateHost = null, skipReason = null } = lookups.get(link) ?? {};
     const certificate = certificates.get(certificateHost) ?? null;
     const allFindings = inspectLink(link, payloadFindings, { certificate, skipReason });
     const ownFindings = content.payment ? removeWarnings(allFindings) : allFindings;
@@ -63,6 +63,7 @@ export function judgeLinks(content, payloadFindings, getCertificate) {
     return {
       link,
       certificateHost,
+      skipReason,
       certificate,
       disguise,
       findings,

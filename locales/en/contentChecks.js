@@ -117,7 +117,8 @@ export default {
     reasons: {
       valid: 'Issued to %{organization}, and valid.',
       validUnnamed: 'Valid, but it names no organization.',
-      notVerified: 'The certificate is not verified. Checking it needs a connection.',
+      notVerified:
+        'The certificate is not verified. Checking it needs a connection and an answer from the site.',
       numericHost: 'The certificate is not verified, because Wary never looks up a bare number.',
       privateHost: 'This isn’t the name of a public site, so its certificate is not verified.',
       unusualPort: 'The link uses an unusual port number, so its certificate is not verified.',
