@@ -34,7 +34,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={color} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
-      <AppText variant="heading" style={[styles.label, { color }]}>
+      <AppText variant="heading" maxFontSizeMultiplier={1.6} style={[styles.label, { color }]}>
         {label}
       </AppText>
     </Touchable>
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingHorizontal: 12,
+    paddingHorizontal: 8,
     paddingVertical: 10,
     borderRadius: Layout.controlRadius,
   },

@@ -49,36 +49,41 @@ export function VerdictActions({ report, hasBrowsableLink }) {
   const { scan, result } = report;
   const isSafe = result.verdict === 'safe';
 
-  // Secrets that are not saved are not copied or shared either. The audit entry comes first.
-  async function exportPayload(auditAction, writeText) {
-    try {
-      await auditTrail.recordAction(auditAction, scan.id);
-      await writeText(result.storablePayload);
-      return true;
-    } catch {
-      showToast(getText('verdict.actionFailed'));
-      return false;
-    }
+  const wifiPassword =
+    result.kind === 'wifi' && result.fields.find((field) => field.name === 'password')?.value;
+
+  /** The audit entry comes first, so that no text leaves the app unrecorded. */
+  function runAuditedAction(auditAction, action) {
+    return auditTrail
+      .recordAction(auditAction, scan.id)
+      .then(action)
+      .catch(() => showToast(getText('verdict.actionFailed')));
   }
 
-  async function copyPayload() {
-    if (await exportPayload('scan.copied', clipboard.writeText)) showToast(getText('verdict.copied'));
+  function copyText(text) {
+    return runAuditedAction('scan.copied', async () => {
+      await clipboard.writeText(text);
+      showToast(getText('verdict.copied'));
+    });
   }
 
-  const copyAction = { icon: 'copy-outline', label: getText('verdict.copy'), onPress: copyPayload };
-  const shareAction = {
-    icon: 'share-outline',
-    label: getText('verdict.share'),
-    onPress: () =>
-      exportPayload('scan.shared', (text) =>
-        textSharing.shareText(
-          getText('verdict.shareText', {
-            verdict: getText(`common.verdicts.${result.verdict}`),
-            riskScore: result.riskScore,
-          }) + text,
-        ),
-      ),
+  function shareVerdict() {
+    const verdict = getText(`common.verdicts.${result.verdict}`);
+    const text = getText('verdict.shareText', {
+      verdict,
+      riskScore: result.riskScore,
+      payload: result.storablePayload,
+    });
+    return runAuditedAction('scan.shared', () => textSharing.shareText(text));
+  }
+
+  // Secrets that are not saved are not copied or shared either.
+  const copyAction = {
+    icon: 'copy-outline',
+    label: getText('verdict.copy'),
+    onPress: () => copyText(result.storablePayload),
   };
+  const shareAction = { icon: 'share-outline', label: getText('verdict.share'), onPress: shareVerdict };
 
   return (
     <>
@@ -99,6 +104,9 @@ export function VerdictActions({ report, hasBrowsableLink }) {
           result={result}
           variant={isSafe && !hasBrowsableLink ? 'primary' : 'secondary'}
         />
+      )}
+      {Boolean(wifiPassword) && (
+        <Button label={getText('verdict.copyPassword')} onPress={() => copyText(wifiPassword)} />
       )}
       {!hasBrowsableLink && (
         <View style={styles.row}>

@@ -47,9 +47,10 @@ export default {
   },
   viewProduct: 'View product',
   copy: 'Copy',
+  copyPassword: 'Copy password',
   copied: 'Copied',
   share: 'Share',
-  shareText: 'Wary rates this code %{verdict} (risk %{riskScore}/100):\n\n',
+  shareText: 'Wary rates this code %{verdict} (risk %{riskScore}/100):\n\n%{payload}',
   actionFailed: 'That didn’t work. Try again.',
   openFailed: 'No app on this phone can open that.',
   openIn: {

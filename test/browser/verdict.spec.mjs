@@ -71,6 +71,14 @@ test('Copy puts the payload on the clipboard', async ({ app, page }) => {
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Table 12');
 });
 
+test('Copy password puts only the unescaped Wi-Fi password on the clipboard', async ({ app, page }) => {
+  await app.pasteCode('WIFI:T:WPA;S:Library;P:one\\:two;;');
+
+  await app.getButton('Copy password').click();
+
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('one:two');
+});
+
 for (const colorScheme of ['light', 'dark']) {
   test(`each verdict has no serious accessibility violations in ${colorScheme} mode`, async ({
     app,
