@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Layout } from '../constants/Layout';
 import { useTheme } from '../contexts/ThemeContext';
@@ -32,8 +32,25 @@ export function ChoiceChips({ label, options, selectedValue, onSelect }) {
   );
 }
 
+/** ChoiceChips on one line that scrolls from edge to edge of the screen. */
+export function FilterChips(choiceProps) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      <ChoiceChips {...choiceProps} />
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   pill: { alignItems: 'center', paddingHorizontal: 14, paddingVertical: 6, borderRadius: Layout.pillRadius },
   label: { fontSize: 14 },
+  scroller: { marginHorizontal: -Layout.screenPadding },
+  scrollerContent: { paddingHorizontal: Layout.screenPadding },
 });

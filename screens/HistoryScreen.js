@@ -1,10 +1,10 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
-import { ChoiceChips } from '../components/ChoiceChips';
+import { FilterChips } from '../components/ChoiceChips';
 import { HistoryList } from '../components/history/HistoryList';
 import { SearchField } from '../components/history/SearchField';
 import { TabScreen } from '../components/Screen';
@@ -40,7 +40,6 @@ function EmptyHistory({ query, isFiltered }) {
 export default function HistoryScreen() {
   const { scanHistory } = useServices();
   const { clinicalMode } = useSettings();
-  const isFocused = useIsFocused();
   const [searchText, setSearchText] = useState('');
   const [verdict, setVerdict] = useState(null);
 
@@ -51,14 +50,12 @@ export default function HistoryScreen() {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
-    // A hidden list would otherwise refetch during each scan; it refetches when it is focused again.
-    enabled: isFocused,
   });
 
   const header = (
     <View style={styles.header}>
       <SearchField value={searchText} onChangeText={setSearchText} />
-      <ChoiceChips
+      <FilterChips
         label={getText('history.filter')}
         options={FILTER_OPTIONS}
         selectedValue={verdict}

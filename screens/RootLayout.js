@@ -19,6 +19,7 @@ import { usePendingProductRetry } from '../hooks/usePendingProductRetry';
 import { useSettings } from '../hooks/useSettings';
 import { getText } from '../locales';
 import { ClinicalGate } from './ClinicalGate';
+import { prepareFirstScan } from './prepareFirstScan';
 
 export default function RootLayout() {
   const { theme } = useSettings();
@@ -64,6 +65,7 @@ function StartupGate({ children }) {
 function RootStack() {
   const { colors, isDark } = useTheme();
   usePendingProductRetry();
+  useEffect(prepareFirstScan, []);
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />

@@ -11,7 +11,8 @@ const TAB_BAR_HEIGHT = 56;
 
 const TABS = [
   { route: 'index', name: 'scan', icon: 'scan-outline', isAlwaysDark: true },
-  { route: 'history', name: 'history', icon: 'time-outline' },
+  // Rendered while the camera starts, so that it opens without a loading state.
+  { route: 'history', name: 'history', icon: 'time-outline', isPreloaded: true },
   { route: 'tools', name: 'tools', icon: 'construct-outline' },
   { route: 'settings', name: 'settings', icon: 'settings-outline' },
 ];
@@ -20,11 +21,12 @@ export default function TabsLayout() {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
 
-  function getTabOptions({ name, icon, isAlwaysDark }) {
+  function getTabOptions({ name, icon, isAlwaysDark, isPreloaded }) {
     const colors = isAlwaysDark ? Colors.dark : theme.colors;
     const title = getText(`common.tabs.${name}`);
     return {
       title,
+      lazy: !isPreloaded,
       tabBarAccessibilityLabel: title,
       tabBarIcon: ({ color }) => <Icon name={icon} size={25} color={color} />,
       tabBarActiveTintColor: colors.tones.accent.text,

@@ -14,6 +14,7 @@ import { VerdictActions } from '../components/verdict/VerdictActions';
 import { VerdictSummary } from '../components/verdict/VerdictSummary';
 import { ViewProductRow } from '../components/verdict/ViewProductRow';
 import { useServices } from '../contexts/ServicesContext';
+import { useHasPainted } from '../hooks/useHasPainted';
 import { useVerdictReport } from '../hooks/useVerdictReport';
 import { getText } from '../locales';
 
@@ -41,6 +42,8 @@ function CertificateCards({ report, links }) {
 }
 
 function VerdictReport({ report }) {
+  // The first frame holds only the verdict and what was scanned.
+  const hasPainted = useHasPainted();
   const { scan, result } = report;
   // The links of a payment code are for the banking app: they have no certificate and are not opened.
   const links = result.payment ? [] : result.links;
@@ -52,18 +55,22 @@ function VerdictReport({ report }) {
   return (
     <ModalScreen
       title={getText('verdict.title')}
-      headerAction={<DeleteScanButton scanId={scan.id} />}
-      footer={<VerdictActions report={report} hasBrowsableLink={links.length > 0} />}
+      headerAction={hasPainted && <DeleteScanButton scanId={scan.id} />}
+      footer={hasPainted && <VerdictActions report={report} hasBrowsableLink={links.length > 0} />}
     >
       {scan.phiFound && <PhiBanner isMasked={Boolean(report.isMasked)} />}
       <VerdictSummary result={result} />
       {!report.isSaved && <Banner tone="suspicious" icon="save-outline" {...getText('verdict.notSaved')} />}
       <PayloadCard report={report} mainLink={mainLink} />
-      {innerLinks.length > 0 && <InnerLinksCard links={innerLinks} />}
-      {result.productBarcode && <ViewProductRow barcode={result.productBarcode} />}
-      {isSafe && certificateCards}
-      <CheckList checks={result.checks} />
-      {!isSafe && certificateCards}
+      {hasPainted && (
+        <>
+          {innerLinks.length > 0 && <InnerLinksCard links={innerLinks} />}
+          {result.productBarcode && <ViewProductRow barcode={result.productBarcode} />}
+          {isSafe && certificateCards}
+          <CheckList checks={result.checks} />
+          {!isSafe && certificateCards}
+        </>
+      )}
     </ModalScreen>
   );
 }

@@ -1,11 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Layout } from '../../constants/Layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { getText } from '../../locales';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { ChoiceChips } from '../ChoiceChips';
+import { FilterChips } from '../ChoiceChips';
 import { SweepStatusCard } from './SweepStatusCard';
 import { VERDICT_APPEARANCE } from './verdictAppearance';
 
@@ -35,19 +34,12 @@ function VerdictFilter({ results: { verdictCounts, totalCount, selectedVerdict, 
     ),
   ];
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.filter}
-      contentContainerStyle={styles.filterContent}
-    >
-      <ChoiceChips
-        label={getText('aiImage.sweep.filterLabel')}
-        options={options}
-        selectedValue={selectedVerdict}
-        onSelect={selectVerdict}
-      />
-    </ScrollView>
+    <FilterChips
+      label={getText('aiImage.sweep.filterLabel')}
+      options={options}
+      selectedValue={selectedVerdict}
+      onSelect={selectVerdict}
+    />
   );
 }
 
@@ -67,7 +59,5 @@ export function SweepHeader({ sweep, results }) {
 }
 
 const styles = StyleSheet.create({
-  filter: { marginHorizontal: -Layout.screenPadding },
-  filterContent: { paddingHorizontal: Layout.screenPadding },
   bannerButton: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -10 },
 });

@@ -17,6 +17,9 @@ function getDayTitle(createdAt, now) {
   return dayCount === 1 ? getText('history.yesterday') : formatDate(createdAt);
 }
 
+// With keys by position, a search updates the mounted rows, which is faster than mounting new ones.
+const getIndexKey = (_scan, index) => String(index);
+
 export function HistoryList({ scans, masksPhi, header, emptyState, onEndReached }) {
   const { clock, scanHistory } = useServices();
   const [isSwiping, setIsSwiping] = useState(false);
@@ -42,8 +45,9 @@ export function HistoryList({ scans, masksPhi, header, emptyState, onEndReached 
       testID="history-list"
       data={scans}
       renderItem={renderScan}
-      initialNumToRender={9}
-      windowSize={7}
+      keyExtractor={getIndexKey}
+      initialNumToRender={8}
+      windowSize={2}
       scrollEnabled={!isSwiping}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

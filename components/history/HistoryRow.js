@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useRef, useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 
@@ -26,7 +26,13 @@ export const HistoryRow = memo(function HistoryRow({ scan, masksPhi, onDelete, o
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const swipeRow = useRef(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [swipedScanId, setSwipedScanId] = useState(null);
+  const isSwiped = swipedScanId === scan.id;
+
+  // The list reuses a row for another scan, which must not inherit the open Delete button.
+  useLayoutEffect(() => {
+    if (swipedScanId && !isSwiped) swipeRow.current.closeRowWithoutAnimation();
+  }, [swipedScanId, isSwiped]);
 
   const isProduct = scan.kind !== 'qr';
   const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
@@ -46,8 +52,8 @@ export const HistoryRow = memo(function HistoryRow({ scan, masksPhi, onDelete, o
       closeOnRowPress={false}
       rightOpenValue={OPEN_OFFSET}
       stopRightSwipe={OPEN_OFFSET * 1.5}
-      swipeGestureBegan={() => setIsSwiped(true)}
-      onRowDidClose={() => setIsSwiped(false)}
+      swipeGestureBegan={() => setSwipedScanId(scan.id)}
+      onRowDidClose={() => setSwipedScanId(null)}
       setScrollEnabled={(isScrollEnabled) => onSwipeChange(!isScrollEnabled)}
       recalculateHiddenLayout
     >

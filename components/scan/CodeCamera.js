@@ -1,4 +1,5 @@
 import { CameraView } from 'expo-camera';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,8 +7,12 @@ import { SYMBOLOGIES } from '../../utils/scannedCode';
 
 const SCANNER_SETTINGS = { barcodeTypes: SYMBOLOGIES };
 
-/** Unmount it to stop the camera: the `active` prop works only on iOS. */
-export function CodeCamera({ sightingFilter, isTorchOn, onMountError }) {
+/** Only unmounting stops the camera on Android, where the `active` prop does nothing. */
+export function CodeCamera(cameraProps) {
+  return useIsFocused() && <RunningCamera {...cameraProps} />;
+}
+
+function RunningCamera({ sightingFilter, isTorchOn, onMountError }) {
   useEffect(() => sightingFilter.handleCameraStop, [sightingFilter]);
 
   return (

@@ -1,9 +1,9 @@
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CameraColors } from '../../constants/Colors';
+import { Layout } from '../../constants/Layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { ThemeProvider } from '../../contexts/ThemeContext';
 import { useScanAllowanceText } from '../../hooks/useScanAllowanceText';
@@ -36,7 +36,6 @@ function CameraProblem({ textKey, onAction }) {
 export function Viewfinder({ cameraAccess, sightingFilter, isPaused, hint, children }) {
   const { systemSettings } = useServices();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const isDenied = cameraAccess === 'denied';
@@ -44,7 +43,7 @@ export function Viewfinder({ cameraAccess, sightingFilter, isPaused, hint, child
 
   return (
     <View style={styles.fill}>
-      {hasCamera && isFocused && !isPaused && (
+      {hasCamera && !isPaused && (
         <CodeCamera
           sightingFilter={sightingFilter}
           isTorchOn={isTorchOn}
@@ -88,7 +87,7 @@ export function Viewfinder({ cameraAccess, sightingFilter, isPaused, hint, child
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   overlay: { alignItems: 'center', gap: 24, paddingHorizontal: 12, paddingBottom: 28 },
-  top: { flexGrow: 1.2, maxWidth: '100%' },
+  top: { flexGrow: 1.2, flexBasis: Layout.touchTarget, maxWidth: '100%' },
   problem: { flexGrow: 0, alignSelf: 'stretch' },
   controls: {
     flexGrow: 1,

@@ -14,6 +14,9 @@ export class QuotaExceededError extends Error {
 
 /** Enforces the daily limits. `resources` is a list of keys of DAILY_LIMITS. Pro usage is not counted. */
 export function createQuota({ clock, database, subscription }) {
+  // Saves a scan one query before its verdict. Only tasks in the database's queue read or write it.
+  let cachedRead = null;
+
   function getUsageDate() {
     return format(clock.getTime(), 'yyyy-MM-dd');
   }
@@ -24,21 +27,43 @@ export function createQuota({ clock, database, subscription }) {
     return endOfDay(time).getTime() + 1 - time;
   }
 
-  /** Charges one use of each of `resources`, or rejects with QuotaExceededError and charges none. */
-  async function chargeUsage(transaction, resources) {
-    if (resources.length === 0 || (await subscription.getEntitlement()).isPro) return;
-    const date = getUsageDate();
-    const usage = await selectUsage(transaction, date);
+  async function isExempt(resources) {
+    return resources.length === 0 || (await subscription.getEntitlement()).isPro;
+  }
+
+  function assertWithinLimits(usage, resources) {
     const exhaustedResource = findExhaustedResource(usage, resources);
     if (exhaustedResource) throw new QuotaExceededError(exhaustedResource);
+  }
+
+  /** Today's usage, after every queued charge. */
+  function readUsage() {
+    return database.runQuery(async (connection) => {
+      const date = getUsageDate();
+      if (cachedRead?.date !== date) cachedRead = { date, usage: await selectUsage(connection, date) };
+      return cachedRead.usage;
+    });
+  }
+
+  /** Charges one use of each of `resources`, or rejects with QuotaExceededError and charges none. */
+  async function chargeUsage(transaction, resources) {
+    if (await isExempt(resources)) return;
+    const date = getUsageDate();
+    const usage = await selectUsage(transaction, date);
+    assertWithinLimits(usage, resources);
+    cachedRead = null;
     await saveUsage(transaction, date, incrementUsage(usage, resources));
   }
 
-  async function getRemainingUsage() {
-    return getRemainingCounts(
-      await database.runQuery((connection) => selectUsage(connection, getUsageDate())),
-    );
+  /** Rejects like `chargeUsage`, without charging. Must be called outside a transaction. */
+  async function assertAvailable(resources) {
+    if (await isExempt(resources)) return;
+    assertWithinLimits(await readUsage(), resources);
   }
 
-  return { chargeUsage, getRemainingUsage, getUsageDate, getResetDelay };
+  async function getRemainingUsage() {
+    return getRemainingCounts(await readUsage());
+  }
+
+  return { chargeUsage, assertAvailable, getRemainingUsage, getUsageDate, getResetDelay };
 }

@@ -5,7 +5,7 @@ import { MAX_PAYLOAD_LENGTH, judge } from '@wary/core/verdict';
 import pLimit from 'p-limit';
 
 import { QuotaExceededError } from '../pro/quota';
-import { insertScan } from '../store/scanTable';
+import { insertScan, selectScan } from '../store/scanTable';
 import { saveCheckResults, savePayee, selectAcceptedPayees } from '../store/verdictTables';
 import { toCheckResults } from './verdictReports';
 
@@ -18,7 +18,7 @@ export class InvalidCodeError extends Error {
 }
 
 /** Takes a code from the camera, a photo or Paste through quota, judge and the store. */
-export function createScanner({ auditTrail, clock, crypto, database, quota, scanHistory, verdictReports }) {
+export function createScanner({ auditTrail, clock, crypto, database, quota, verdictReports }) {
   // Submissions run one at a time, so that simultaneous events for one code are charged once.
   const runExclusively = pLimit(1);
   let recentScans = [];
@@ -29,33 +29,41 @@ export function createScanner({ auditTrail, clock, crypto, database, quota, scan
     return recentScans.find((entry) => entry.rescanKey === rescanKey)?.scan;
   }
 
-  /**
-   * Charges `resources` and stores the scan in one transaction; a rescan does neither.
-   * Only an exceeded quota rejects: after a failed write the result is still shown, as unsaved.
-   */
-  async function recordScan({ rescanKey, columns, resources, searchText, writeDetails }) {
-    const recentScan = findRecentScan(rescanKey);
-    const scan = recentScan ?? {
-      id: crypto.createUuid(),
-      createdAt: new Date(clock.getTime()).toISOString(),
-      ...columns,
-    };
-
-    let isSaved = true;
-    try {
-      if (recentScan && (await scanHistory.getScan(scan.id))) return { scan, isSaved };
-      await database.runTransaction(async (transaction) => {
-        if (!recentScan) await quota.chargeUsage(transaction, resources);
-        await insertScan(transaction, scan, searchText);
-        await writeDetails?.(transaction, scan.id);
-        await auditTrail.appendEntry(transaction, 'scan.created', scan.id);
-      });
-    } catch (error) {
-      if (error instanceof QuotaExceededError) throw error;
-      isSaved = false;
+  /** Charges `resources` and stores the scan in one transaction. Resolves to whether it is stored. */
+  function saveScan(scan, { isRescan, resources, searchText, writeDetails }) {
+    async function writeScan(transaction) {
+      if (isRescan && (await selectScan(transaction, scan.id))) return;
+      await quota.chargeUsage(transaction, resources);
+      await insertScan(transaction, scan, searchText);
+      await writeDetails?.(transaction, scan.id);
+      await auditTrail.appendEntry(transaction, 'scan.created', scan.id);
     }
-    if (!recentScan) recentScans.push({ rescanKey, scan, time: clock.getTime() });
-    return { scan, isSaved };
+    return database.runTransaction(writeScan).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  /**
+   * Resolves to `{ scan, savePromise }` as soon as the quota allows the scan, so that the verdict does not
+   * wait for the disk. A rescan is free and keeps its row. Only an exceeded quota rejects.
+   */
+  async function recordScan({ rescanKey, columns, resources, ...saveOptions }) {
+    const recentScan = findRecentScan(rescanKey);
+    if (recentScan) {
+      return {
+        scan: recentScan,
+        savePromise: saveScan(recentScan, { ...saveOptions, isRescan: true, resources: [] }),
+      };
+    }
+
+    await quota.assertAvailable(resources).catch((error) => {
+      if (error instanceof QuotaExceededError) throw error;
+    });
+    const time = clock.getTime();
+    const scan = { id: crypto.createUuid(), createdAt: new Date(time).toISOString(), ...columns };
+    recentScans.push({ rescanKey, scan, time });
+    return { scan, savePromise: saveScan(scan, { ...saveOptions, resources }) };
   }
 
   async function submitProduct({ barcode, kind }, isPrepaid) {
@@ -90,7 +98,7 @@ export function createScanner({ auditTrail, clock, crypto, database, quota, scan
     if (earlierPayees.length > 0) result = judge(payload, { earlierPayees });
 
     const hasLink = result.links.length > 0 && !result.payment;
-    const { scan, isSaved } = await recordScan({
+    const { scan, savePromise } = await recordScan({
       rescanKey: `qr:${payload}`,
       resources: hasLink ? ['scans', 'urlChecks'] : ['scans'],
       searchText: result.fields.some((field) => field.isSecret) ? '' : result.storablePayload,
@@ -112,7 +120,15 @@ export function createScanner({ auditTrail, clock, crypto, database, quota, scan
       },
     });
 
-    verdictReports.showReport({ scan, payload, result, certificates: new Map(), earlierPayees, isSaved });
+    verdictReports.showReport({
+      scan,
+      payload,
+      result,
+      certificates: new Map(),
+      earlierPayees,
+      isSaved: true,
+    });
+    savePromise.then((isSaved) => isSaved || verdictReports.markUnsaved(scan.id));
     return scan;
   }
 

@@ -41,6 +41,14 @@ export function createVerdictReports({ auditTrail, certApi, clock, database }) {
     store.setState((reports) => new Map(reports).set(report.scan.id, report), true);
   }
 
+  /** Does nothing once the report is closed. */
+  function updateReport(scanId, changes) {
+    const report = getReport(scanId);
+    if (report) publishReport({ ...report, ...changes });
+  }
+
+  const markUnsaved = (scanId) => updateReport(scanId, { isSaved: false });
+
   function closeReport(scanId) {
     const reports = new Map(store.getState());
     reports.delete(scanId);
@@ -54,13 +62,10 @@ export function createVerdictReports({ auditTrail, certApi, clock, database }) {
     await saveCertificates(transaction, scan.id, certificates);
   }
 
-  async function saveVerdict(report) {
-    try {
-      await database.runTransaction((transaction) => writeVerdict(transaction, report));
-    } catch {
-      const openedReport = getReport(report.scan.id);
-      if (openedReport) publishReport({ ...openedReport, isSaved: false });
-    }
+  function saveVerdict(report) {
+    return database
+      .runTransaction((transaction) => writeVerdict(transaction, report))
+      .catch(() => markUnsaved(report.scan.id));
   }
 
   /** Publishes `report`, then fetches its missing certificates. History is updated even after it is closed. */
@@ -82,8 +87,8 @@ export function createVerdictReports({ auditTrail, certApi, clock, database }) {
       ...report.certificates,
       ...replies.filter(([, certificate]) => certificate),
     ]);
-    const checkedReport = judgeReport({ ...report, certificates, isChecking: false });
-    if (getReport(scanId)) publishReport(checkedReport);
+    const checkedReport = judgeReport({ ...report, certificates });
+    updateReport(scanId, { certificates, result: checkedReport.result, isChecking: false });
     await saveVerdict(checkedReport);
   }
 
@@ -135,10 +140,19 @@ export function createVerdictReports({ auditTrail, certApi, clock, database }) {
       await writeVerdict(transaction, confirmedReport);
       return confirmedReport;
     });
-    if (getReport(scanId)) publishReport(report);
+    updateReport(scanId, report);
   }
 
   const recheckCertificates = (scanId) => showReport(getReport(scanId));
 
-  return { store, getReport, showReport, openReport, closeReport, recheckCertificates, confirmPayee };
+  return {
+    store,
+    getReport,
+    showReport,
+    openReport,
+    closeReport,
+    markUnsaved,
+    recheckCertificates,
+    confirmPayee,
+  };
 }

@@ -3,9 +3,14 @@ import { runInTransaction } from './runInTransaction';
 
 const FILE_NAME = 'wary.db';
 
-// secure_delete zeroes freed pages; a rollback journal, unlike a WAL file, is removed at each commit.
-const CONNECTION_PRAGMAS =
-  'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = DELETE;';
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  -- Deleted rows are zeroed, and a rollback journal, unlike a WAL file, is removed at each commit.
+  PRAGMA secure_delete = ON;
+  PRAGMA journal_mode = DELETE;
+  -- A search scans one table: large pages mean fewer reads, and a 16 MB cache keeps it in memory.
+  PRAGMA page_size = 16384;
+  PRAGMA cache_size = -16000;`;
 
 /**
  * Serializes all work on one SQLite connection, because expo-sqlite's own transactions absorb

@@ -41,7 +41,7 @@ export async function insertScan(transaction, scan, searchText) {
   );
   await transaction.runAsync('INSERT INTO searchTexts (seq, text, maskedText) VALUES (?, ?, ?)', [
     lastInsertRowId,
-    normalizeSearchText(`${scan.title}\n${searchText}`),
+    normalizeSearchText(searchText.includes(scan.title) ? searchText : `${scan.title}\n${searchText}`),
     scan.phiFound ? normalizeSearchText(maskPhi(searchText)) : null,
   ]);
   transaction.markChanged('scans');

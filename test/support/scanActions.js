@@ -1,7 +1,7 @@
 /** Submits a QR code and resolves to its report once every certificate reply has been stored. */
 export async function scanAndVerify({ database, scanner, verdictReports }, payload) {
   const scan = await scanner.submitCode({ payload, symbology: 'qr' });
-  if (verdictReports.getReport(scan.id).isChecking) {
+  while (verdictReports.getReport(scan.id).isChecking) {
     await new Promise((resolve) => verdictReports.store.subscribe(resolve));
   }
   // The queue is first in, first out, so an empty task resolves after the pending writes.
@@ -16,9 +16,14 @@ export async function reopenReport({ verdictReports }, scanId) {
   return verdictReports.getReport(scanId);
 }
 
-/** Makes SQLite fail with SQLITE_FULL on any write that needs a new page. */
+/** Makes SQLite fail with SQLITE_FULL on every new scan: each needs a new page, and the file may not grow. */
 export function fillStore({ database }) {
-  return database.runQuery((connection) => connection.execAsync('PRAGMA max_page_count = 1'));
+  return database.runQuery((connection) =>
+    connection.execAsync(`
+      CREATE TABLE padding (bytes BLOB);
+      CREATE TRIGGER padScan AFTER INSERT ON scans BEGIN INSERT INTO padding VALUES (zeroblob(100000)); END;
+      PRAGMA max_page_count = 1;`),
+  );
 }
 
 export async function readDatabaseFileAsText({ database }) {

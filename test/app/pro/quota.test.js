@@ -62,6 +62,14 @@ test('a charge is rolled back with its transaction', async () => {
   expect(await services.quota.getRemainingUsage()).toEqual(FULL_ALLOWANCE);
 });
 
+test('assertAvailable counts a charge that is still queued', async () => {
+  await services.quota.assertAvailable(['aiAnalyses']);
+
+  chargeUsage(['aiAnalyses']);
+
+  await expect(services.quota.assertAvailable(['aiAnalyses'])).rejects.toBeInstanceOf(QuotaExceededError);
+});
+
 test('usage survives a restart', async () => {
   await exhaustResource('scans');
 

@@ -72,12 +72,12 @@ describe('submitCode', () => {
 });
 
 describe('with a full store', () => {
-  const LONG_SCRIPT = `<script>alert(1)</script>${' padding'.repeat(800)}`;
+  const SCRIPT = '<script>alert(1)</script>';
 
   test('the verdict is still given, marked as unsaved', async () => {
     await fillStore(services);
 
-    const report = await scanAndVerify(services, LONG_SCRIPT);
+    const report = await scanAndVerify(services, SCRIPT);
 
     expect(report).toMatchObject({ isSaved: false, result: { verdict: 'dangerous' } });
   });
@@ -86,7 +86,7 @@ describe('with a full store', () => {
     await scanAndVerify(services, 'Table 12');
     await fillStore(services);
 
-    await scanAndVerify(services, LONG_SCRIPT);
+    await scanAndVerify(services, SCRIPT);
 
     expect(await listPayloads()).toEqual(['Table 12']);
   });
