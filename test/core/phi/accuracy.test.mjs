@@ -1,7 +1,10 @@
-import { readJsonLines, scoreCases } from '../../../bench/clinical/phiCases.mjs';
+import { fileURLToPath } from 'node:url';
+
+import { scoreCases } from '../../../bench/clinical/phiCases.mjs';
+import { readJsonLines } from '../../../bench/support/jsonLines.mjs';
 
 // All three files are made up and model-labelled.
-const scoreFile = (fileName) => scoreCases(readJsonLines(new URL(fileName, import.meta.url)));
+const scoreFile = (fileName) => scoreCases(readJsonLines(fileURLToPath(new URL(fileName, import.meta.url))));
 
 describe.each(['hardCases.jsonl', 'variedCases.jsonl'])('%s', (fileName) => {
   test('every case with PHI is fully masked', () => {
