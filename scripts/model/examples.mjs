@@ -1,9 +1,13 @@
 import { parseLink } from '../../core/verdict/link.js';
 import { extractHostFeatures } from '../../core/verdict/model/hostFeatures.js';
 import { extractPathFeatures } from '../../core/verdict/model/pathFeatures.js';
+import { readEnglishWords } from '../lists/packages.mjs';
+import { splitIntoWords } from '../lists/words.mjs';
+import { createBusinessHost } from './businessHosts.mjs';
 import { createHarmlessPath } from './harmlessPaths.mjs';
 import { createRow, overlapsKnownDomains } from './labelledLinks.mjs';
 
+const BUSINESS_HOST_COUNT = 2000;
 const HARMLESS_PATH_COUNT = 6000;
 // Chains and public bodies outnumber small businesses in the data, but not among unknown sites.
 const DIRECTORY_WEIGHT = 0.3;
@@ -16,10 +20,14 @@ function createExample({ isPhishing, fold }, features, weight) {
   return { features, weight, fold, label: Number(isPhishing) };
 }
 
-/** One row for each host whose name its own operator chose. */
-export function selectHostRows(rows) {
+/** One row for each host whose name its own operator chose, and the made-up businesses. */
+export function collectHostRows(rows, random) {
+  const ownerWords = readEnglishWords().flatMap(splitIntoWords);
+  const businessRows = Array.from({ length: BUSINESS_HOST_COUNT }, () =>
+    createRow(parseLink(`https://${createBusinessHost(ownerWords, random)}`), 'made-up', false),
+  );
   const ownedRows = rows.filter(({ site }) => site.labels && !site.publicationKind && !site.redirectorKind);
-  return [...new Map(ownedRows.toReversed().map((row) => [row.site.host, row])).values()];
+  return [...new Map([...ownedRows, ...businessRows].reverse().map((row) => [row.site.host, row])).values()];
 }
 
 export function createHostExamples(hostRows, letterTablesByFold) {

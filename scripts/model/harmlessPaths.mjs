@@ -34,15 +34,16 @@ const TEMPLATES = parseList(`
   /<topic>/<code>-<number>-<id> /01/0<number><number><number>/10/<code> /<language> /<language>/<topic>
   /<account> /<account>/<account> /<account>/<account> /<language>/<account> /<account>.<extension>
   /<account>?<topic>=<id> /<account>/<account>?next=/<topic> /<account>?email=name@example.com /@<topic>
-  /<topic>/<account>/<id> /<topic>/<id>/<id> /#<topic>
+  /<topic>/<account>/<id> /<topic>/<id>/<id> /#<topic> /<letter>.<extension> /<topic>/<number>.<extension>
 `);
 
 /** A made-up path of the kind that a menu, table, ticket or sign-in code carries. */
 export function createHarmlessPath(random) {
-  const createText = (alphabet, length) => Array.from({ length }, () => random.pickItem(alphabet)).join('');
+  const { createText } = random;
   const generators = {
     id: () =>
       createText(random.pickItem(ALPHABETS), random.pickItem([4, 5, 6, 6, 7, 8, 8, 10, 12, 16, 24, 32])),
+    letter: () => createText(LOWER_CASE, 1),
     number: () => createText(DIGITS, random.getInteger(1, 5)),
     code: () => createText(UPPER_CASE, random.getInteger(1, 3)) + createText(DIGITS, random.getInteger(1, 4)),
     uuid: () => [8, 4, 4, 4, 12].map((length) => createText(HEX, length)).join('-'),

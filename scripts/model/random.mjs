@@ -6,10 +6,11 @@ export function createRandom(seed) {
     return state / 2147483647;
   }
   const getInteger = (minimum, maximum) => minimum + Math.floor(getFraction() * (maximum - minimum + 1));
+  const pickItem = (items) => items[getInteger(0, items.length - 1)];
   return {
-    getFraction,
     getInteger,
-    pickItem: (items) => items[getInteger(0, items.length - 1)],
+    pickItem,
+    createText: (alphabet, length) => Array.from({ length }, () => pickItem(alphabet)).join(''),
     shuffleItems: (items) =>
       items
         .map((item) => ({ item, order: getFraction() }))

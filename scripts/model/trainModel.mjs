@@ -2,7 +2,7 @@ import { judge } from '../../core/verdict/index.js';
 import { combineScores } from '../../core/verdict/model/classifier.js';
 import { extractHostFeatures } from '../../core/verdict/model/hostFeatures.js';
 import { extractPathFeatures, hasPlainPath } from '../../core/verdict/model/pathFeatures.js';
-import { createHostExamples, createPathExamples, selectHostRows } from './examples.mjs';
+import { collectHostRows, createHostExamples, createPathExamples } from './examples.mjs';
 import { overlapsKnownDomains } from './labelledLinks.mjs';
 import { trainLetterTables } from './letterTables.mjs';
 import { createRandom } from './random.mjs';
@@ -13,7 +13,7 @@ const SEED = 14;
 const HOST_BUCKET_COUNT = 131071;
 const PATH_BUCKET_COUNT = 65521;
 // The share of legitimate links that the model may flag. The rules take most of the product's 2%.
-const FALSE_ALARM_BUDGET = 0.0073;
+const FALSE_ALARM_BUDGET = 0.0075;
 
 /** What the rules make of a row before the model is asked: 'flagged', 'trusted' or 'undecided'. */
 function getRuleOutcome({ link, site }) {
@@ -29,7 +29,7 @@ function getRuleOutcome({ link, site }) {
  */
 export function trainModel(rows) {
   const random = createRandom(SEED);
-  const hostRows = selectHostRows(rows);
+  const hostRows = collectHostRows(rows, random);
   const letterTablesByFold = trainByFold(hostRows, trainLetterTables);
   const host = trainClassifier(createHostExamples(hostRows, letterTablesByFold), HOST_BUCKET_COUNT, random);
   const path = trainClassifier(createPathExamples(rows, random), PATH_BUCKET_COUNT, random);

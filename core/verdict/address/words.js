@@ -35,7 +35,7 @@ export function isLurePhrase(text) {
 const getPairKey = (text, index) => text.charCodeAt(index) * 128 + text.charCodeAt(index + 1);
 
 /** Makes a function that lists which of `words` stand in a text, without overlap. */
-function createWordFinder(words) {
+export function createWordFinder(words) {
   const wordsByPair = groupBy(
     [...words].sort((first, second) => second.length - first.length),
     (word) => getPairKey(word, 0),

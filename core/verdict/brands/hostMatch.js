@@ -7,7 +7,8 @@ import { findChangedRange, findMisspeltKeyword } from './typos.js';
 
 // A shorter keyword turns up in unrelated names by chance.
 const MIN_EMBEDDED_LENGTH = 6;
-const MIN_ALTERED_LENGTH = 5;
+const MIN_DISGUISED_LENGTH = 5;
+const MIN_TYPO_LENGTH = 4;
 
 function listIndexes(start, end) {
   return Array.from({ length: end - start }, (_, offset) => start + offset);
@@ -53,7 +54,7 @@ function findForeignSubstitutions({ keyword, start, end }, { text, site }) {
 function classifyDisguise({ keyword, start, end }, { found }, { text }, context) {
   const { length } = keyword.text;
   const isConvincing = keyword.brand.isImitated
-    ? length >= MIN_ALTERED_LENGTH ||
+    ? length >= MIN_DISGUISED_LENGTH ||
       context.hasRequest ||
       (!keyword.isAmbiguous && (context.hasLure || (context.isWholeName && length > 3)))
     : length > MIN_EMBEDDED_LENGTH && (context.hasRequest || (context.isWholeName && found <= '~'));
@@ -119,14 +120,15 @@ function listTypoCandidates(text) {
     text
       .split('.')
       .concat(words, stems)
-      .filter((word) => word.length >= MIN_ALTERED_LENGTH && !isOrdinaryWord(word)),
+      .filter((word) => word.length >= MIN_TYPO_LENGTH && !isOrdinaryWord(word)),
   );
 }
 
-function matchTypo(text) {
+function matchTypo(text, site) {
   for (const word of listTypoCandidates(text)) {
     const hasRequest = findRequestWords(text.replace(word, '-')).length > 0;
-    const keyword = findMisspeltKeyword(word.replace(/-/g, ''), hasRequest);
+    const suffix = word === site.name ? site.suffix : null;
+    const keyword = findMisspeltKeyword(word.replace(/-/g, ''), { hasRequest, suffix });
     if (!keyword) continue;
 
     const start = text.lastIndexOf(word);
@@ -146,7 +148,7 @@ export const matchBrandInHost = memoizeOne((site) => {
 
   const text = foldToAscii(site.displayLabels);
   const match = matchKeyword({ site, text });
-  if (!site.isKnown) return match ?? matchTypo(text);
+  if (!site.isKnown) return match ?? matchTypo(text, site);
 
   // Known services give their customers subdomains, so a bare brand there is usually the brand itself.
   const isInSubdomain = match !== null && match.end <= site.subdomain.length;

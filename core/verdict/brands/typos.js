@@ -5,11 +5,11 @@ import { KEYWORDS, KEYWORDS_BY_TEXT } from './catalog.js';
 const MAX_DISTANCE = 2;
 
 /** A flat distance of 2 would match most short names, so the allowance grows with the keyword. */
-function getAllowedDistance({ text, isAmbiguous, brand }, hasRequest) {
-  if (!brand.isImitated) return text.length >= (hasRequest ? 8 : 10) ? 1 : 0;
-  if (isAmbiguous) return text.length >= (hasRequest ? 6 : 9) ? 1 : 0;
-  if (text.length >= (hasRequest ? 8 : 9)) return MAX_DISTANCE;
-  return text.length >= 5 ? 1 : 0;
+function getAllowedDistance({ text, isAmbiguous, brand }, hasContext) {
+  if (!brand.isImitated) return text.length >= (hasContext ? 8 : 11) ? 1 : 0;
+  if (isAmbiguous) return text.length >= (hasContext ? 5 : 9) ? 1 : 0;
+  if (text.length >= 9) return MAX_DISTANCE;
+  return text.length >= (hasContext ? 5 : 6) ? 1 : 0;
 }
 
 function getLetterMask(text) {
@@ -35,14 +35,12 @@ const TARGETS_BY_LAST_LETTER = groupBy(
   ({ keyword }) => keyword.text.slice(-1),
 );
 
-function isMisspelling(word, mask, target, hasRequest) {
-  const { text } = target.keyword;
-  // Five letters are one edit from many honest names, so only a swapped or doubled letter counts.
-  if (text.length === 5 && !hasRequest && mask !== target.mask) return false;
-
+function isMisspelling(word, mask, target, { hasRequest, suffix }) {
+  const { text, brand } = target.keyword;
+  const hasContext = hasRequest || brand.domains[0] === `${text}.${suffix}`;
   const keepsOutline = word[0] === text[0] && word.length >= Math.min(text.length - 1, 9);
   const allowedDistance = Math.min(
-    getAllowedDistance(target.keyword, hasRequest),
+    getAllowedDistance(target.keyword, hasContext),
     keepsOutline ? MAX_DISTANCE : 1,
   );
   return (
@@ -52,15 +50,18 @@ function isMisspelling(word, mask, target, hasRequest) {
   );
 }
 
-/** The brand keyword that `word` misspells, or null. `hasRequest` allows a looser match. */
-export function findMisspeltKeyword(word, hasRequest) {
+/**
+ * The brand keyword that `word` misspells, or null. The match is looser with `context.hasRequest`,
+ * and when `context.suffix`, which is what follows the word, completes the brand's own domain.
+ */
+export function findMisspeltKeyword(word, context) {
   // One brand is not a misspelling of another, as PayPal is not of PayPay.
   if (KEYWORDS_BY_TEXT.has(word)) return null;
 
   const mask = getLetterMask(word);
   // An edit removes at most one letter, which rules out most targets cheaply.
   const isTarget = (target) =>
-    hasAtMostBits(target.mask & ~mask, MAX_DISTANCE) && isMisspelling(word, mask, target, hasRequest);
+    hasAtMostBits(target.mask & ~mask, MAX_DISTANCE) && isMisspelling(word, mask, target, context);
   const target =
     TARGETS_BY_FIRST_LETTER.get(word[0])?.find(isTarget) ??
     TARGETS_BY_LAST_LETTER.get(word.slice(-1))?.find(isTarget);

@@ -7,7 +7,9 @@ export const MAX_WEIGHT_LEVEL = 47;
 export const LEAF_SCALE = 1000;
 
 const HARMLESS_PATH_SCORE = -0.5;
-const PATH_WEIGHT = 1.2;
+const PATH_WEIGHT = 1.3;
+// No id, however odd, can outweigh a plainly ordinary name.
+const MAX_PATH_RISK = 5;
 
 export function getBucket(hash, bucketCount) {
   return (hash & 0x7fffffff) % bucketCount;
@@ -52,5 +54,5 @@ export function scoreFeatures({ weights, weightStep, trees }, { hashGroups, meas
 
 /** A path can only add risk, so that a harmless one neither hides a bad host nor moves a verdict. */
 export function combineScores(hostScore, pathScore) {
-  return hostScore + PATH_WEIGHT * Math.max(0, pathScore - HARMLESS_PATH_SCORE);
+  return hostScore + Math.min(MAX_PATH_RISK, PATH_WEIGHT * Math.max(0, pathScore - HARMLESS_PATH_SCORE));
 }

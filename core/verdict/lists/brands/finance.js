@@ -4,7 +4,7 @@ Venmo | venmo | venmo.com
 Zelle | zelle? zellepay | zelle.com zellepay.com
 Cash App | cashapp | cash.app
 Stripe | stripe? | stripe.{com,dev}
-Square | squareup | squareup.com square.com
+Square | squareup | squareup.com square.{com,link}
 SumUp | sumup | sumup.{com,de,fr,it,es,co.uk}
 Wise | wise? transferwise | wise.com transferwise.com
 Revolut | revolut | revolut.{com,me}

@@ -1,6 +1,6 @@
 // Mail, social networks, telecoms, shops, streaming, games and travel.
 export const ONLINE_BRANDS = `
-Google | google gmail | google.{com,org,ad,ae,at,be,bg,by,ca,ch,cl,cn,cz,de,dk,dz,ee,es,fi,fr,ge,gr,hr,hu,ie,is,it,kz,lk,lt,lu,lv,nl,no,pl,pt,ro,rs,ru,se,si,sk,co.uk,co.jp,co.in,co.id,co.il,co.ke,co.kr,co.ma,co.nz,co.th,co.ve,co.za,com.ar,com.au,com.bd,com.br,com.co,com.ec,com.eg,com.hk,com.mx,com.my,com.ng,com.pe,com.ph,com.pk,com.sa,com.sg,com.tr,com.tw,com.ua,com.uy,com.vn} gmail.com googlemail.com googleblog.com withgoogle.com googlesource.com google-analytics.com googletagmanager.com g.co g.page
+Google | google gmail | google.{com,org,ad,ae,at,be,bg,by,ca,ch,cl,cn,cz,de,dk,dz,ee,es,fi,fr,ge,gr,hr,hu,ie,is,it,kz,lk,lt,lu,lv,nl,no,pl,pt,ro,rs,ru,se,si,sk,co.uk,co.jp,co.in,co.id,co.il,co.ke,co.kr,co.ma,co.nz,co.th,co.ve,co.za,com.ar,com.au,com.bd,com.br,com.co,com.ec,com.eg,com.hk,com.mx,com.my,com.ng,com.pe,com.ph,com.pk,com.sa,com.sg,com.tr,com.tw,com.ua,com.uy,com.vn} gmail.com googlemail.com googleblog.com withgoogle.com googlesource.com google-analytics.com googletagmanager.com g.co g.page abc.xyz
 YouTube | youtube | youtube.com youtu.be youtube-nocookie.com youtubekids.com
 Microsoft | microsoft office365 onedrive sharepoint? outlook? hotmail | microsoft.{com,de,fr} microsoftonline.com microsoft365.com office.com office365.com live.com outlook.com hotmail.com onedrive.com cloud.microsoft
 Apple | apple? appleid icloud itunes | apple.{com,co,de,fr,co.uk,com.cn,news} icloud.{com,com.cn} itunes.com

@@ -1,5 +1,5 @@
 import { parseLink } from '@wary/core/verdict';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findRedirectTargets } from '../../../../core/verdict/redirectTargets.js';
 import { getCheck, judgeVerified } from '../support/judgeVerified.mjs';

@@ -12,6 +12,7 @@ test.each([
   ['vvhatsapp.com', 'letterDisguise', 'WhatsApp', 'dangerous'],
   ['paypaI.com', 'letterDisguise', 'PayPal', 'dangerous'],
   ['paypall.com', 'typo', 'PayPal', 'suspicious'],
+  ['appple.com', 'typo', 'Apple', 'suspicious'],
   ['amazn.com', 'typo', 'Amazon', 'suspicious'],
   ['netlfix.com', 'typo', 'Netflix', 'suspicious'],
   ['fedxe.com', 'typo', 'FedEx', 'suspicious'],
