@@ -56,6 +56,8 @@ function findPathTargets({ host, pathname }) {
 
 /** The absolute URLs that `link` carries in its path, query or fragment, plain or encoded. */
 export function findRedirectTargets(link) {
+  if (link.pathname.length + link.search.length + link.hash.length < MIN_TARGET_LENGTH) return [];
+
   // A single-page app keeps its query after the route, as in "#/login?next=".
   const fragment = link.hash.replace(/^#(?:!?\/(?!\/)[^?]*\?)?/, '');
   const parameters = `${link.search.slice(1)}&${fragment}`

@@ -2,11 +2,14 @@ import { groupBy } from '../lists/groupBy.js';
 import { KEYWORDS } from './catalog.js';
 import { alignKeyword, getSkeleton } from './skeleton.js';
 
-const PREFIX_LENGTH = 3;
+/** The three characters at `offset` as one number, which is a cheaper key than a substring. */
+function getPrefixKey(text, offset) {
+  return (text.charCodeAt(offset) << 16) | (text.charCodeAt(offset + 1) << 8) | text.charCodeAt(offset + 2);
+}
 
 const ENTRIES_BY_PREFIX = groupBy(
   KEYWORDS.map((keyword) => ({ keyword, skeleton: getSkeleton(keyword.text) })),
-  ({ skeleton }) => skeleton.slice(0, PREFIX_LENGTH),
+  ({ skeleton }) => getPrefixKey(skeleton, 0),
 );
 
 function listCharacterIndexes(text) {
@@ -24,8 +27,8 @@ export function findOccurrences(text) {
   let indexes = null;
   let offset = 0;
 
-  for (let start = 0; start < joinedText.length; start += 1) {
-    for (const entry of ENTRIES_BY_PREFIX.get(skeleton.slice(offset, offset + PREFIX_LENGTH)) ?? []) {
+  for (let start = 0; offset + 2 < skeleton.length; start += 1) {
+    for (const entry of ENTRIES_BY_PREFIX.get(getPrefixKey(skeleton, offset)) ?? []) {
       if (!skeleton.startsWith(entry.skeleton, offset)) continue;
       const alignment = alignKeyword(joinedText, start, entry.keyword.text);
       if (!alignment) continue;

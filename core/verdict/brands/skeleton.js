@@ -15,10 +15,15 @@ const ASCII_FOLDS = {
   w: 'vv',
 };
 
+const FOLDS_BY_CODE = Array.from({ length: 128 }, (_, code) => {
+  const character = String.fromCharCode(code);
+  return ASCII_FOLDS[character] ?? character;
+});
+
 /** A form that is the same for ASCII texts that look alike. */
 export function getSkeleton(text) {
   let skeleton = '';
-  for (let index = 0; index < text.length; index += 1) skeleton += ASCII_FOLDS[text[index]] ?? text[index];
+  for (let index = 0; index < text.length; index += 1) skeleton += FOLDS_BY_CODE[text.charCodeAt(index)];
   return skeleton;
 }
 

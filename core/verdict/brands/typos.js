@@ -24,8 +24,15 @@ function hasAtMostBits(mask, bitCount) {
   return remainingBits === 0;
 }
 
+/** What follows the keyword in the brand's main domain, or '' when that domain has another name. */
+function getOwnSuffix({ text, brand }) {
+  return brand.domains[0].startsWith(`${text}.`) ? brand.domains[0].slice(text.length + 1) : '';
+}
+
 const TARGETS = KEYWORDS.filter((keyword) => getAllowedDistance(keyword, true) > 0).map((keyword) => ({
   keyword,
+  ownSuffix: getOwnSuffix(keyword),
+  length: keyword.text.length,
   mask: getLetterMask(keyword.text),
 }));
 // One edit leaves the first or the last letter in place.
@@ -36,8 +43,8 @@ const TARGETS_BY_LAST_LETTER = groupBy(
 );
 
 function isMisspelling(word, mask, target, { hasRequest, suffix }) {
-  const { text, brand } = target.keyword;
-  const hasContext = hasRequest || brand.domains[0] === `${text}.${suffix}`;
+  const { text } = target.keyword;
+  const hasContext = hasRequest || target.ownSuffix === suffix;
   const keepsOutline = word[0] === text[0] && word.length >= Math.min(text.length - 1, 9);
   const allowedDistance = Math.min(
     getAllowedDistance(target.keyword, hasContext),
@@ -46,6 +53,7 @@ function isMisspelling(word, mask, target, { hasRequest, suffix }) {
   return (
     Math.abs(word.length - text.length) <= allowedDistance &&
     hasAtMostBits(mask & ~target.mask, allowedDistance) &&
+    hasAtMostBits(target.mask & ~mask, allowedDistance) &&
     measureDistance(word, text).steps <= allowedDistance
   );
 }
@@ -59,9 +67,11 @@ export function findMisspeltKeyword(word, context) {
   if (KEYWORDS_BY_TEXT.has(word)) return null;
 
   const mask = getLetterMask(word);
-  // An edit removes at most one letter, which rules out most targets cheaply.
+  // An edit removes at most one letter and adds at most one, which rules out most targets cheaply.
   const isTarget = (target) =>
-    hasAtMostBits(target.mask & ~mask, MAX_DISTANCE) && isMisspelling(word, mask, target, context);
+    Math.abs(target.length - word.length) <= MAX_DISTANCE &&
+    hasAtMostBits(target.mask ^ mask, 2 * MAX_DISTANCE) &&
+    isMisspelling(word, mask, target, context);
   const target =
     TARGETS_BY_FIRST_LETTER.get(word[0])?.find(isTarget) ??
     TARGETS_BY_LAST_LETTER.get(word.slice(-1))?.find(isTarget);

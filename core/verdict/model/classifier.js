@@ -30,7 +30,7 @@ export function scoreTrees(trees, inputs) {
   for (const { inputIndexes, thresholds, leaves } of trees) {
     let leafIndex = 0;
     for (let level = 0; level < thresholds.length; level += 1) {
-      leafIndex = leafIndex * 2 + (inputs[inputIndexes[level]] > thresholds[level] ? 1 : 0);
+      leafIndex = leafIndex * 2 + Number(inputs[inputIndexes[level]] > thresholds[level]);
     }
     score += leaves[leafIndex];
   }

@@ -7,7 +7,7 @@ import { HOST_CLASSIFIER, LETTER_TABLES, PATH_CLASSIFIER, THRESHOLD } from './we
 export function findScamLikePart(site) {
   const hostScore = scoreFeatures(HOST_CLASSIFIER, extractHostFeatures(site, LETTER_TABLES));
   if (hostScore > THRESHOLD) return 'host';
-  if (hasPlainPath(site)) return null;
+  if (combineScores(hostScore, Infinity) <= THRESHOLD || hasPlainPath(site)) return null;
 
   const pathScore = scoreFeatures(PATH_CLASSIFIER, extractPathFeatures(site));
   return combineScores(hostScore, pathScore) > THRESHOLD ? 'path' : null;
