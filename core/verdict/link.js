@@ -1,6 +1,8 @@
 import { parse as parseHost } from 'tldts';
 import { URL } from 'whatwg-url-minimum';
 
+import { removeTrailingDot } from '../hosts/index.js';
+
 const HOST_OPTIONS = { allowPrivateDomains: true, extractHostname: false, validateHostname: false };
 
 // Above any real host: DNS allows 253 characters, after punycode has lengthened the non-ASCII ones.
@@ -25,7 +27,10 @@ export function parseLink(text, baseUrl) {
   if (url?.protocol !== 'http:' && url?.protocol !== 'https:') return null;
 
   const { href, protocol, username, password, hostname: host, port, pathname, search, hash } = url;
-  const { domain, subdomain, publicSuffix, isIp, isPrivate } = parseHost(host, HOST_OPTIONS);
+  const { domain, subdomain, publicSuffix, isIp, isPrivate } = parseHost(
+    removeTrailingDot(host),
+    HOST_OPTIONS,
+  );
   return {
     href,
     protocol,

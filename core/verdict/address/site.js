@@ -1,7 +1,7 @@
 import memoizeOne from 'memoize-one';
 import punycode from 'punycode/punycode.js';
+import { removeTrailingDot } from '../../hosts/index.js';
 import { isBrandDomain, isImitatedBrandDomain } from '../brands/catalog.js';
-import { parseLink } from '../link.js';
 import { listParentHosts } from '../lists/addressList.js';
 import { KNOWN_DOMAINS } from '../lists/knownDomains.generated.js';
 import { OPERATOR_DOMAINS } from '../lists/operators.js';
@@ -54,12 +54,6 @@ function removeTrackingParameters(search) {
   return search.replace(TRACKING_PARAMETER, '').replace(/^&/, '?');
 }
 
-/** "example.com." is the same site as "example.com". */
-function removeTrailingDot(link) {
-  if (!link.host.endsWith('.')) return link;
-  return parseLink(`https://${link.host.slice(0, -1)}${link.pathname}${link.search}${link.hash}`) ?? link;
-}
-
 function decodeHost(host) {
   try {
     return punycode.toUnicode(host);
@@ -76,9 +70,9 @@ function decodeHost(host) {
  * - `isVetted`: a registry or a brand list vouches for the name, so it is not searched for tricks.
  * - `resource`: what follows the host, without tracking parameters. `path` is decoded and in lower case.
  */
-export const describeSite = memoizeOne((writtenLink) => {
-  const link = removeTrailingDot(writtenLink);
-  const host = link.domain.startsWith('www.') ? link.host : link.host.replace(/^(?:www\.)+/, '');
+export const describeSite = memoizeOne((link) => {
+  const fullHost = removeTrailingDot(link.host);
+  const host = link.domain.startsWith('www.') ? fullHost : fullHost.replace(/^(?:www\.)+/, '');
   const parentHosts = listParentHosts(host);
   const isGovernment = parentHosts.some((parentHost) => GOVERNMENT_SUFFIXES.has(parentHost));
   const platform = isGovernment ? null : findPlatform(link, parentHosts);

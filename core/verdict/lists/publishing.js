@@ -37,6 +37,8 @@ mrbonus.com serveuser.com serveusers.com itsaol.com ns01.{us,info,biz} ns02.{us,
 x24hr.com 25u.com 4pu.com ygto.com jetos.com jkub.com otzo.com wikaba.com toythieves.com instanthq.com
 onmypc.{net,org,us,info,biz} mefound.com dsmtp.com ikwb.com justdied.com longmusic.com kozow.com giize.com
 ocry.com ddnss.eu netsons.org univer.se codesandbox.io
+wordpress.com tumblr.com substack.com medium.com livejournal.com typepad.com over-blog.com hatenablog.com
+tistory.com blogspot.com blogfa.com mihanblog.com blogsky.com jimdo.com myshopify.com mitiendanube.com
 `);
 
 /** Byethost's numbered servers, and the country aliases that Blogger no longer hands out. */
@@ -68,12 +70,10 @@ my.visme.co docs.zoom.us/doc/
 `);
 
 /**
- * Blog, listing, shop and event services that lay out each tenant's text in their own templates. Such a tenant
+ * Vendors that put a business's listing, menu or event into their own template, on a subdomain. Such a tenant
  * inherits no trust: it is an unknown site, judged by its own name.
  */
 export const TEMPLATE_DOMAINS = parseSet(`
-blogspot.com wordpress.com tumblr.com substack.com medium.com livejournal.com typepad.com over-blog.com
-hatenablog.com tistory.com blogfa.com mihanblog.com blogsky.com business.site negocio.site metro.{rest,bar,biz}
-eatbu.com ueniweb.com upmenusite.com goomer.app menudino.com ola.click
-splashthat.com heysummit.com sched.com eventsair.com myshopify.com mitiendanube.com jimdo.com
+business.site negocio.site metro.{rest,bar,biz} eatbu.com ueniweb.com upmenusite.com goomer.app menudino.com
+ola.click splashthat.com heysummit.com sched.com eventsair.com
 `);

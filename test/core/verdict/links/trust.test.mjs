@@ -45,6 +45,8 @@ test.each([
 test.each([
   ['harbourbistro.github.io', 'freeHosting'],
   ['harbourbistro.weebly.com', 'freeHosting'],
+  ['harbourbistro.wordpress.com', 'freeHosting'],
+  ['harbourbistro.blogspot.com', 'freeHosting'],
   ['www.harbourbistro.godaddysites.com', 'freeHosting'],
   ['storage.googleapis.com/bistro/index.html', 'freeHosting'],
   ['s3.amazonaws.com/bistro/index.html', 'freeHosting'],
@@ -63,7 +65,7 @@ test.each([
   ['parkingpaystation.co.uk', 'paymentLure'],
   ['pagarmulta.es', 'paymentLure'],
   ['secure-account-verify.com', 'accountLure'],
-  ['secure-account-verify.wordpress.com', 'accountLure'],
+  ['secure-account-verify.eatbu.com', 'accountLure'],
   ['harbourbistro.com/wp-includes/css/x/index.html', 'plantedPage'],
   ['48213907.com', 'scamLikeDigits'],
   ['xkqzvbtw.com/menu', 'scamLikeLetters'],
@@ -73,8 +75,12 @@ test.each([
   expect(result.verdict).toBe('suspicious');
 });
 
-test('a blog does not inherit the trust of its service', () => {
-  expect(getCheck(judgeVerified('https://harbourbistro.medium.com/'), 'trust').reason).not.toBe('known');
+test('a business listing does not inherit the trust of its vendor', () => {
+  expect(getCheck(judgeVerified('https://harbourbistro.eatbu.com/'), 'trust').reason).not.toBe('known');
+});
+
+test('a host with a trailing dot has the same domain as without it', () => {
+  expect(judgeVerified('https://www.paypal.com./')).toMatchObject({ title: 'paypal.com', verdict: 'safe' });
 });
 
 test('an unknown site is Suspicious until its certificate is verified', () => {
