@@ -13,5 +13,7 @@ copyFileSync(
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('txt', 'wasm');
+// Metro's cache key omits inlined variables, so a build could otherwise keep an earlier server address.
+config.cacheVersion += `:${process.env.EXPO_PUBLIC_API_URL}`;
 
 module.exports = config;
