@@ -24,7 +24,7 @@ function DialogWindow({ title, onCancel, children }) {
 }
 
 /** Visible while mounted. */
-export function Dialog({ title, message, cancelLabel = getText('common.cancel'), onCancel, children }) {
+function Dialog({ title, message, cancelLabel = getText('common.cancel'), onCancel, children }) {
   const { colors } = useTheme();
   return (
     <DialogWindow title={title} onCancel={onCancel}>

@@ -36,7 +36,9 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }) {
   const { colors } = useTheme();
   const toggle = (
     <Switch
-      aria-label={rowProps.label}
+      // The native Switch ignores aria-label.
+      accessibilityLabel={rowProps.label}
+      style={styles.toggle}
       value={value}
       onValueChange={onValueChange}
       disabled={disabled}
@@ -66,6 +68,7 @@ export function ValueRow({ label, value, isMonospace = false }) {
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   texts: { flex: 1, gap: 1 },
+  toggle: { alignSelf: 'center' },
   valueRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

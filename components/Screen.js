@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -47,8 +48,9 @@ export function ModalScreen({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  // An iOS sheet already starts below the status bar.
-  const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
+  // An iOS sheet starts below the status bar, which then has a dark backdrop.
+  const isSheet = Platform.OS === 'ios';
+  const paddingTop = isSheet ? 0 : insets.top;
   const footerStyle = {
     backgroundColor: colors.card,
     borderTopColor: colors.separator,
@@ -57,6 +59,7 @@ export function ModalScreen({
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.page, paddingTop }]}>
+      {isSheet && <StatusBar style="light" />}
       <View style={styles.header}>
         <IconButton icon="close" label={getText('common.close')} onPress={() => onClose()} />
         <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4} style={styles.headerTitle}>

@@ -33,7 +33,8 @@ export function LoadingState({ message }) {
       <ActivityIndicator
         size="large"
         color={colors.secondary}
-        aria-label={message ?? getText('common.loading')}
+        accessible
+        accessibilityLabel={message ?? getText('common.loading')}
       />
       {message && (
         <AppText tone="secondary" style={styles.text}>

@@ -14,7 +14,11 @@ export function ClinicalGate({ children }) {
   const { isUnlocked, isInForeground } = useStore(clinicalMode.lockStore);
 
   useRetentionPurge();
-  useEffect(() => appLifecycle.addStateListener(clinicalMode.handleAppState), [appLifecycle, clinicalMode]);
+  useEffect(() => {
+    // Android keeps the services when it recreates the activity, which then resumes before this mounts.
+    if (appLifecycle.isActive()) clinicalMode.handleAppState('active');
+    return appLifecycle.addStateListener(clinicalMode.handleAppState);
+  }, [appLifecycle, clinicalMode]);
   useEffect(() => {
     if (!isOn) return undefined;
     appSwitcher.hidePreview();

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider, Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -22,7 +22,13 @@ import { ClinicalGate } from './ClinicalGate';
 import { prepareFirstScan } from './prepareFirstScan';
 
 export default function RootLayout() {
+  const { appearance } = useServices();
   const { theme } = useSettings();
+
+  useEffect(() => {
+    appearance.setTheme(theme);
+  }, [appearance, theme]);
+
   return (
     <QueryProvider>
       <ThemeProvider mode={theme}>
@@ -67,7 +73,7 @@ function RootStack() {
   usePendingProductRetry();
   useEffect(prepareFirstScan, []);
   return (
-    <>
+    <NavigationThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack
         screenOptions={{
@@ -79,6 +85,6 @@ function RootStack() {
         <Stack.Screen name="(tabs)" options={{ presentation: 'card' }} />
       </Stack>
       <PhotoDecoderHost />
-    </>
+    </NavigationThemeProvider>
   );
 }

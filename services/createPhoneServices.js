@@ -5,6 +5,7 @@ import { getBillingModule } from '../modules/wary-billing';
 import { imageFiles } from './ai-image/imageFiles';
 import { photoLibrary } from './ai-image/photoLibrary';
 import { SandboxWebView } from './browser/SandboxWebView';
+import { appearance } from './device/appearance';
 import { appSwitcher } from './device/appSwitcher';
 import { biometrics } from './device/biometrics';
 import { deviceFacts } from './device/deviceFacts';
@@ -30,6 +31,7 @@ function createBilling() {
 export function createPhoneServices() {
   const photoDecoder = createPlatformDecoder();
   return {
+    appearance,
     appSwitcher,
     billing: createBilling(),
     biometrics,

@@ -51,7 +51,9 @@ export function AiImageTools() {
           {...getText('aiImage.tools.check')}
           disabled={isChecking}
           trailing={
-            isChecking ? <ActivityIndicator aria-label={getText('aiImage.tools.checking')} /> : undefined
+            isChecking ? (
+              <ActivityIndicator accessible accessibilityLabel={getText('aiImage.tools.checking')} />
+            ) : undefined
           }
           onPress={startCheck}
         />

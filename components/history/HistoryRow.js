@@ -49,6 +49,8 @@ export const HistoryRow = memo(function HistoryRow({ scan, masksPhi, onDelete, o
     <SwipeRow
       ref={swipeRow}
       disableRightSwipe
+      // The default of 2 points would turn an unsteady tap into a swipe.
+      directionalDistanceChangeThreshold={8}
       closeOnRowPress={false}
       rightOpenValue={OPEN_OFFSET}
       stopRightSwipe={OPEN_OFFSET * 1.5}

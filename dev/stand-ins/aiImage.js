@@ -59,5 +59,8 @@ function createPhotoLibrary(libraryUrl) {
 }
 
 export function createAiImageStandIns({ backendUrl }) {
-  return { imageFiles: { openFile }, photoLibrary: createPhotoLibrary(`${backendUrl}/dev/photos`) };
+  return {
+    imageFiles: { openFile, deletePickedCopies() {} },
+    photoLibrary: createPhotoLibrary(`${backendUrl}/dev/photos`),
+  };
 }

@@ -16,6 +16,7 @@ async function openInspectableConnection(fileName) {
 export function createWebStandIns({ backendUrl }) {
   installBarcodeDetector();
   return {
+    appearance: { setTheme() {} },
     openConnection: openInspectableConnection,
     photoCodeReader,
     systemSettings: {

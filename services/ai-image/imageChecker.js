@@ -8,7 +8,7 @@ import { createAnalysisRecorder } from './analysisRecorder';
 import { createSweeper } from './sweeper';
 
 export function createImageChecker(services) {
-  const { database } = services;
+  const { database, imageFiles } = services;
   const recordAnalysis = createAnalysisRecorder(services);
 
   function listResults({ verdict, limit }) {
@@ -18,11 +18,16 @@ export function createImageChecker(services) {
     }));
   }
 
+  async function clearResults() {
+    await database.runTransaction(deleteAllAnalyses);
+    imageFiles.deletePickedCopies();
+  }
+
   return {
     checkFile: (fileUri) => recordAnalysis(fileUri),
     ...createSweeper(services, recordAnalysis),
     getAnalysis: (analysisId) => database.runQuery((connection) => selectAnalysis(connection, analysisId)),
     listResults,
-    clearResults: () => database.runTransaction(deleteAllAnalyses),
+    clearResults,
   };
 }

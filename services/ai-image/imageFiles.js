@@ -1,4 +1,4 @@
-import { File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { saveCrop } from './saveCrop';
 
@@ -25,5 +25,11 @@ export const imageFiles = {
       readCrop: () => readCrop(fileUri),
       close: () => handle.close(),
     };
+  },
+
+  /** Deletes the copies that expo-image-picker made of picked photos. */
+  deletePickedCopies() {
+    const directory = new Directory(Paths.cache, 'ImagePicker');
+    if (directory.exists) directory.delete();
   },
 };

@@ -19,14 +19,16 @@ const findNamedElement = (parent, tagName, nameSuffix) =>
   findElements(parent, tagName).find((element) => getName(element).endsWith(nameSuffix));
 const isRemoval = (element) => element.getAttribute('tools:node') === 'remove';
 
-function resolveNativeModules(platform) {
+function runAutolinking(command, platform) {
   const output = execFileSync(
     'npx',
-    ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'],
+    ['expo-modules-autolinking', command, '--platform', platform, '--json'],
     { cwd: ROOT_DIRECTORY },
   );
-  return JSON.parse(output).modules;
+  return JSON.parse(output);
 }
+
+const resolveNativeModules = (platform) => runAutolinking('resolve', platform).modules;
 
 beforeAll(async () => {
   for (const name of PREBUILD_INPUTS) {
@@ -133,6 +135,13 @@ describe('the iOS project', () => {
     expect(readFileSync(path.join(projectDirectory, 'ios/Wary/Info.plist'), 'utf8')).not.toContain(
       'NSAllowsLocalNetworking',
     );
+  });
+
+  test('does not link the icon fonts of the toast library', () => {
+    const { dependencies } = runAutolinking('react-native-config', 'ios');
+
+    expect(Object.keys(dependencies)).toContain('react-native-webview');
+    expect(Object.keys(dependencies)).not.toContain('react-native-vector-icons');
   });
 
   test('links the billing, backup-exclusion and ephemeral-fetch modules', () => {

@@ -58,7 +58,12 @@ export function createPlatformStandIns(overrides = {}) {
   const connectionPromise = openSqlJsConnection();
 
   return {
-    appLifecycle: { addStateListener: lifecycleEvents.addListener, emitState: lifecycleEvents.emitEvent },
+    appearance: { setTheme: jest.fn() },
+    appLifecycle: {
+      isActive: () => true,
+      addStateListener: lifecycleEvents.addListener,
+      emitState: lifecycleEvents.emitEvent,
+    },
     certApi: { fetchCertificate: jest.fn(async () => VALID_CERTIFICATE) },
     clipboard: { writeText: jest.fn(async () => {}) },
     clock,

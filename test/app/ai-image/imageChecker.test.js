@@ -146,3 +146,11 @@ describe('sweepLibrary for a Pro user', () => {
     expect(await listImageUris()).toHaveLength(2);
   });
 });
+
+test('clearing the results deletes the copies of picked photos', async () => {
+  const deletePickedCopies = jest.spyOn(services.imageFiles, 'deletePickedCopies');
+
+  await services.imageChecker.clearResults();
+
+  expect(deletePickedCopies).toHaveBeenCalled();
+});

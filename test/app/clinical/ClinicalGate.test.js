@@ -145,3 +145,14 @@ test('a navigation that arrives after the app has locked shows nothing', async (
   expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
   expect(queryScanText()).toBeNull();
 });
+
+test('the timeout applies when the app resumed before its screens were mounted again', async () => {
+  await launchUnlocked();
+  await emitAppState('background');
+  screen.unmount();
+  services.clock.advanceTime(120_001);
+
+  await renderApp({ services, initialUrl: '/history' });
+
+  expect(await findText(LOCK_TITLE)).toBeOnTheScreen();
+});

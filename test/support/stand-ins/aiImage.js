@@ -16,7 +16,7 @@ export function createAiImageStandIns() {
   }
 
   return {
-    imageFiles: { openFile },
+    imageFiles: { openFile, deletePickedCopies() {} },
     photoLibrary: {
       photos,
       getAccess: async () => 'granted',
