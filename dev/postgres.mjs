@@ -5,7 +5,7 @@ import pg from 'pg';
 const SOCKET_DIRECTORY = '/var/run/postgresql';
 
 /** The URL of `databaseName` on the local PostgreSQL. Honours PGHOST, PGPORT, PGUSER and PGPASSWORD. */
-export function getLocalDatabaseUrl(databaseName) {
+function getLocalDatabaseUrl(databaseName) {
   const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username, PGPASSWORD = '' } = process.env;
   // Debian allows password-less logins only through the Unix socket.
   const hasSocket = existsSync(`${SOCKET_DIRECTORY}/.s.PGSQL.${PGPORT}`);

@@ -3,7 +3,7 @@ import crc16ccitt from 'crc/crc16ccitt';
 const encodeField = (tag, value) => `${tag}${String(value.length).padStart(2, '0')}${value}`;
 
 /** A Pix code of a made-up bakery that pays `accountKey`. */
-export function createPixCode(accountKey = '5f0c8e1a-7d34-4b6e-a2c9-02ab55d0e713') {
+function createPixCode(accountKey = '5f0c8e1a-7d34-4b6e-a2c9-02ab55d0e713') {
   const body = [
     encodeField('00', '01'),
     encodeField('26', encodeField('00', 'br.gov.bcb.pix') + encodeField('01', accountKey)),

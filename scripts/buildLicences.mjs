@@ -13,7 +13,7 @@ function readPackage(directory) {
   const { name, license } = JSON.parse(
     readFileSync(path.join(ROOT_DIRECTORY, directory, 'package.json'), 'utf8'),
   );
-  return { name, license, directory };
+  return { name, license: license.replace('MIT/X11', 'MIT'), directory };
 }
 
 function readLicenceFile(directory) {

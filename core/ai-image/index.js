@@ -12,8 +12,8 @@ export { MAX_MEGABYTES, MAX_MEGAPIXELS } from './containers/index.js';
 export { getCropRectangle } from './pixels.js';
 export { UnreadableImageError };
 
-export const UNCERTAIN_SCORE = 35;
-export const LIKELY_AI_SCORE = 65;
+const UNCERTAIN_SCORE = 35;
+const LIKELY_AI_SCORE = 65;
 
 const FINGERPRINT_SAMPLE_LENGTH = 2048;
 

@@ -2,7 +2,7 @@ import { findBase64Tokens } from './base64Tokens.js';
 import { decodeText } from './decode.js';
 import { createOccurrenceFinder } from './occurrences.js';
 import { mergeRanges } from './ranges.js';
-import { recognisePhi } from './recognise.js';
+import { recognizePhi } from './recognize.js';
 
 // One length for every value, so that the mask reveals nothing.
 const MASK = '••••••';
@@ -33,12 +33,12 @@ function mayHoldPhi(text) {
 }
 
 /** Returns the decoded text with its `findings` and their `values`, which include those inside Base64 tokens. */
-function analyseText(source) {
+function analyzeText(source) {
   const { text, toSourceIndex } = decodeText(source);
-  const findings = recognisePhi(text);
+  const findings = recognizePhi(text);
   const values = findings.map(({ start, end }) => text.slice(start, end));
   for (const { start, end, content } of findBase64Tokens(text)) {
-    const inner = analyseText(content);
+    const inner = analyzeText(content);
     if (inner.findings.length > 0) findings.push({ kind: inner.findings[0].kind, start, end });
     values.push(...inner.values);
   }
@@ -61,7 +61,7 @@ function applyMask({ source, text, toSourceIndex, findings }, findOccurrences) {
  */
 export function findPhi(text) {
   if (!mayHoldPhi(text)) return [];
-  const { findings, toSourceIndex } = analyseText(text);
+  const { findings, toSourceIndex } = analyzeText(text);
   return findings.map(({ kind, start, end }) => ({
     kind,
     start: toSourceIndex(start),
@@ -72,7 +72,7 @@ export function findPhi(text) {
 /** Returns `text` with each finding hidden, and each repetition of one. */
 export function maskPhi(text) {
   if (!mayHoldPhi(text)) return text;
-  const analysis = analyseText(text);
+  const analysis = analyzeText(text);
   if (analysis.findings.length === 0) return text;
   return applyMask(analysis, createOccurrenceFinder(analysis.values, REPEATED_DIGIT_COUNT));
 }
@@ -82,8 +82,8 @@ export function maskPhi(text) {
  * such as a parsed field or a normalised URL, where the label may be gone and the encoding may differ.
  */
 export function createPhiMasker(payload) {
-  const values = mayHoldPhi(payload) ? analyseText(payload).values : [];
+  const values = mayHoldPhi(payload) ? analyzeText(payload).values : [];
   if (values.length === 0) return maskPhi;
   const findOccurrences = createOccurrenceFinder(values, EXCERPT_DIGIT_COUNT);
-  return (derivedText) => applyMask(analyseText(derivedText), findOccurrences);
+  return (derivedText) => applyMask(analyzeText(derivedText), findOccurrences);
 }

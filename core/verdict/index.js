@@ -6,9 +6,8 @@ import { identifyPayee } from './payee.js';
 import { createUnreadContent, readPayload } from './payloads/index.js';
 import { mergeFindings, scoreFindings } from './score.js';
 import { getStorablePayload } from './storablePayload.js';
-import { summarize } from './summary.js';
+import { summarizeResult } from './summary.js';
 
-export { isPrivateHost, isPublicHostName } from '../hosts/index.js';
 export { DANGEROUS_SCORE, SUSPICIOUS_SCORE } from './findings.js';
 export { parseLink } from './link.js';
 
@@ -57,7 +56,7 @@ function judgeContent(payload, content, { certificateOf, earlierPayees } = {}) {
     verdict,
     riskScore,
     title: content.title,
-    summary: summarize(content, checks, verdict),
+    summary: summarizeResult(content, checks, verdict),
     checks,
     hosts,
     links: judgedLinks.map(toLinkResult),

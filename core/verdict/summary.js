@@ -60,7 +60,7 @@ function summarizeConcern(check, content, verdict) {
 }
 
 /** Chooses the one sentence that explains `verdict`. */
-export function summarize(content, checks, verdict) {
+export function summarizeResult(content, checks, verdict) {
   const getImportance = ({ code }) => CODES_BY_IMPORTANCE.indexOf(code);
   const concerns = checks
     .filter((check) => check.status !== 'pass' && !isAwaitingVerification(check))

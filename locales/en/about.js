@@ -77,7 +77,7 @@ export default {
     read: 'Read the licence',
     dataTitle: 'Data',
     dataCredits: [
-      'Known sites and brands come in part from the Name Suggestion Index (BSD-3-Clause), top-sites (MIT) and Simple Icons (CC0), confirmed against the Tranco ranking. Address endings come from the Public Suffix List (MPL-2.0).',
+      'Known sites and brands come in part from the Name Suggestion Index (BSD-3-Clause), top-sites (MIT) and Simple Icons (CC0), confirmed against the Tranco ranking. Ordinary words come from SCOWL, © 2000–2016 Kevin Atkinson. Address endings come from the Public Suffix List (MPL-2.0).',
       'The link model learned from PhishTank, JPCERT/CC, Phishing.Database, © OpenStreetMap contributors (ODbL), Wikidata, Hannousse and Yahiouche, All the Places, the .gov registry, and open lists of conferences and universities.',
     ],
   },

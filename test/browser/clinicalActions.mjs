@@ -41,7 +41,7 @@ function setVisibility(page, visibilityState) {
   }, visibilityState);
 }
 
-export async function backgroundApp(page, durationMs) {
+export async function suspendApp(page, durationMs) {
   await setVisibility(page, 'hidden');
   await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + durationMs);
   await setVisibility(page, 'visible');

@@ -1,6 +1,6 @@
 import {
   answerSystemPrompts,
-  backgroundApp,
+  suspendApp,
   getSwitch,
   openAuditTrail,
   setPhoneFacts,
@@ -52,7 +52,7 @@ test('two minutes in the background close an open screen and lock the app', asyn
   await turnOnClinicalMode(app);
   await openAuditTrail(app);
   phone.isOwnerPresent = false;
-  await backgroundApp(page, 2 * MINUTE_MS);
+  await suspendApp(page, 2 * MINUTE_MS);
 
   await expect(page.getByRole('alert')).toContainText('Wary couldn’t confirm it’s you');
   await expect(page.getByText('Audit trail')).toHaveCount(0);

@@ -60,7 +60,7 @@ test('hosts are distinct ASCII names without the trailing dot', () => {
   expect(judge('https://MÜNCHEN.de./a https://münchen.de/b').hosts).toEqual(['xn--mnchen-3ya.de']);
 });
 
-test('only the first five hosts are wanted', () => {
+test('only the first five hosts are requested', () => {
   const hosts = [...'abcdefg'].map((name) => `${name}.example.com`);
   expect(judge(hosts.join(' ')).hosts).toEqual(hosts.slice(0, 5));
 });

@@ -12,21 +12,21 @@ function findDefect({ hasAccount, amount }) {
  * Only the explicit URLs in `texts` count as links, since scheme identifiers look like host names.
  */
 export function createPaymentContent({ payee, city, country, currency, accountIds, ...details }, texts = []) {
-  const clean = (value) => value?.trim() || null;
+  const trimToNull = (value) => value?.trim() || null;
   const { hasAccount = accountIds.length > 0, defect } = details;
-  const amount = clean(details.amount);
+  const amount = trimToNull(details.amount);
   return {
     kind: 'payment',
     effect: 'payment',
-    title: clean(payee) ?? accountIds[0] ?? '',
+    title: trimToNull(payee) ?? accountIds[0] ?? '',
     linkableText: texts.join('\n').match(EXPLICIT_URL)?.join('\n') ?? '',
     payment: {
-      payee: clean(payee),
-      city: clean(city),
-      country: clean(country)?.toUpperCase() ?? null,
+      payee: trimToNull(payee),
+      city: trimToNull(city),
+      country: trimToNull(country)?.toUpperCase() ?? null,
       account: accountIds[0] ?? null,
       amount,
-      currency: clean(currency)?.toUpperCase() ?? null,
+      currency: trimToNull(currency)?.toUpperCase() ?? null,
       accountIds,
       defect: defect ?? findDefect({ hasAccount, amount }),
     },

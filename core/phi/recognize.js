@@ -28,7 +28,7 @@ function findAdjacentNames(text, { labelStart = Infinity, start, end }) {
 }
 
 /** Returns the sorted, disjoint `{ kind, start, end }` findings of decoded `text`. */
-export function recognisePhi(text) {
+export function recognizePhi(text) {
   const certainFindings = findHealthRecords(text).concat(findSelfEvidentValues(text));
   const candidates = findLabelledValues(text);
   const hasPhi =
