@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Layout } from '../constants/Layout';
@@ -33,7 +34,7 @@ export function ChoiceChips({ label, options, selectedValue, onSelect }) {
 }
 
 /** ChoiceChips on one line that scrolls from edge to edge of the screen. */
-export function FilterChips(choiceProps) {
+export const FilterChips = memo(function FilterChips(choiceProps) {
   return (
     <ScrollView
       horizontal
@@ -45,7 +46,7 @@ export function FilterChips(choiceProps) {
       <ChoiceChips {...choiceProps} />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },

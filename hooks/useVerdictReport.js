@@ -14,6 +14,7 @@ export function useVerdictReport(scanId) {
   const query = useQuery({
     queryKey: ['verdictReport', scanId],
     queryFn: () => verdictReports.openReport(scanId),
+    enabled: !unmaskedReport,
   });
 
   useEffect(() => () => verdictReports.closeReport(scanId), [verdictReports, scanId]);

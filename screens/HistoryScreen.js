@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
 import { FilterChips } from '../components/ChoiceChips';
@@ -9,6 +9,7 @@ import { HistoryList } from '../components/history/HistoryList';
 import { SearchField } from '../components/history/SearchField';
 import { TabScreen } from '../components/Screen';
 import { LoadingState, StateMessage } from '../components/StateMessage';
+import { Layout } from '../constants/Layout';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../hooks/useSettings';
 import { getText } from '../locales';
@@ -17,6 +18,8 @@ const FILTER_OPTIONS = [
   { value: null, label: getText('history.all') },
   ...Object.entries(getText('common.verdicts')).map(([value, label]) => ({ value, label })),
 ];
+
+const joinPages = ({ pages }) => pages.flatMap((page) => page.scans);
 
 function EmptyHistory({ query, isFiltered }) {
   if (query.isError) {
@@ -49,34 +52,41 @@ export default function HistoryScreen() {
     queryFn: ({ pageParam }) => scanHistory.listScans({ ...filters, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
+    select: joinPages,
     placeholderData: keepPreviousData,
   });
+  const { data: scans = [], fetchNextPage } = query;
+  // A refetch in progress follows a change to the store, so it must not be cancelled.
+  const loadNextPage = useCallback(() => fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
 
-  const header = (
-    <View style={styles.header}>
-      <SearchField value={searchText} onChangeText={setSearchText} />
-      <FilterChips
-        label={getText('history.filter')}
-        options={FILTER_OPTIONS}
-        selectedValue={verdict}
-        onSelect={setVerdict}
-      />
-    </View>
-  );
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [verdict, searchText]);
 
   return (
     <TabScreen title={getText('common.tabs.history')} isScrollable={false}>
-      <HistoryList
-        scans={query.data?.pages.flatMap((page) => page.scans) ?? []}
-        masksPhi={clinicalMode}
-        header={header}
-        emptyState={<EmptyHistory query={query} isFiltered={Boolean(verdict || filters.searchText)} />}
-        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-      />
+      <View style={styles.filters}>
+        <SearchField value={searchText} onChangeText={setSearchText} onFocus={scanHistory.prepareSearch} />
+        <FilterChips
+          label={getText('history.filter')}
+          options={FILTER_OPTIONS}
+          selectedValue={verdict}
+          onSelect={setVerdict}
+        />
+      </View>
+      {scans.length > 0 ? (
+        <HistoryList ref={listRef} scans={scans} masksPhi={clinicalMode} onEndReached={loadNextPage} />
+      ) : (
+        <ScrollView tabIndex={0} keyboardDismissMode="on-drag" contentContainerStyle={styles.emptyState}>
+          <EmptyHistory query={query} isFiltered={Boolean(verdict || filters.searchText)} />
+        </ScrollView>
+      )}
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 6 },
+  filters: { gap: 6, paddingHorizontal: Layout.screenPadding, paddingTop: 4 },
+  emptyState: { flexGrow: 1 },
 });

@@ -42,7 +42,7 @@ function CertificateCards({ report, links }) {
 }
 
 function VerdictReport({ report }) {
-  // The first frame holds only the verdict and what was scanned.
+  // The first frame holds only the verdict and its sentence.
   const hasPainted = useHasPainted();
   const { scan, result } = report;
   // The links of a payment code are for the banking app: they have no certificate and are not opened.
@@ -61,9 +61,9 @@ function VerdictReport({ report }) {
       {scan.phiFound && <PhiBanner isMasked={Boolean(report.isMasked)} />}
       <VerdictSummary result={result} />
       {!report.isSaved && <Banner tone="suspicious" icon="save-outline" {...getText('verdict.notSaved')} />}
-      <PayloadCard report={report} mainLink={mainLink} />
       {hasPainted && (
         <>
+          <PayloadCard report={report} mainLink={mainLink} />
           {innerLinks.length > 0 && <InnerLinksCard links={innerLinks} />}
           {result.productBarcode && <ViewProductRow barcode={result.productBarcode} />}
           {isSafe && certificateCards}

@@ -1,5 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Layout } from '../../constants/Layout';
@@ -20,8 +20,13 @@ function getDayTitle(createdAt, now) {
 // With keys by position, a search updates the mounted rows, which is faster than mounting new ones.
 const getIndexKey = (_scan, index) => String(index);
 
-export function HistoryList({ scans, masksPhi, header, emptyState, onEndReached }) {
+// At the top, where each search lands, few rows are mounted. Scrolling needs more of them ahead.
+const RESTING_WINDOW = { windowSize: 2, maxToRenderPerBatch: 3 };
+const SCROLLING_WINDOW = { windowSize: 11, maxToRenderPerBatch: 10 };
+
+export const HistoryList = memo(function HistoryList({ ref, scans, masksPhi, onEndReached }) {
   const { clock, scanHistory } = useServices();
+  const [hasScrolled, setHasScrolled] = useState(false);
   const [isSwiping, setIsSwiping] = useState(false);
   const deleteScan = useSaveAction(scanHistory.deleteScan, {
     onSuccess: () => showToast(getText('history.deleted')),
@@ -35,32 +40,32 @@ export function HistoryList({ scans, masksPhi, header, emptyState, onEndReached 
         {startsDay && (
           <SectionTitle style={styles.dayTitle}>{getDayTitle(scan.createdAt, clock.getTime())}</SectionTitle>
         )}
-        <HistoryRow scan={scan} masksPhi={masksPhi} onDelete={deleteScan} onSwipeChange={setIsSwiping} />
+        <HistoryRow scan={scan} masksPhi={masksPhi} onDelete={deleteScan} onDragChange={setIsSwiping} />
       </View>
     );
   }
 
   return (
     <FlatList
-      testID="history-list"
+      ref={ref}
       data={scans}
       renderItem={renderScan}
       keyExtractor={getIndexKey}
       initialNumToRender={8}
-      windowSize={2}
+      {...(hasScrolled ? SCROLLING_WINDOW : RESTING_WINDOW)}
+      onScroll={({ nativeEvent }) => setHasScrolled(nativeEvent.contentOffset.y > 0)}
       scrollEnabled={!isSwiping}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      onEndReachedThreshold={1}
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: Layout.screenPadding, paddingTop: 4, paddingBottom: 8 },
+  content: { flexGrow: 1, paddingHorizontal: Layout.screenPadding, paddingBottom: 8 },
   item: { paddingBottom: 10 },
   dayTitle: { paddingTop: 8, paddingBottom: 8 },
 });

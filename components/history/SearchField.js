@@ -7,7 +7,7 @@ import { getText } from '../../locales';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
-export function SearchField({ value, onChangeText }) {
+export function SearchField({ value, onChangeText, onFocus }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.field, { backgroundColor: colors.card }]}>
@@ -18,6 +18,7 @@ export function SearchField({ value, onChangeText }) {
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -57,8 +57,9 @@ export function createQuota({ clock, database, subscription }) {
 
   /** Rejects like `chargeUsage`, without charging. Must be called outside a transaction. */
   async function assertAvailable(resources) {
-    if (await isExempt(resources)) return;
-    assertWithinLimits(await readUsage(), resources);
+    // Pro waits for the queue too, so that the caller's write starts as soon as this resolves.
+    const usage = await readUsage();
+    if (!(await isExempt(resources))) assertWithinLimits(usage, resources);
   }
 
   async function getRemainingUsage() {

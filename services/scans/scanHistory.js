@@ -1,4 +1,10 @@
-import { deleteAllScans, deleteScanById, selectScan, selectScanPage } from '../store/scanTable';
+import {
+  cacheSearchTexts,
+  deleteAllScans,
+  deleteScanById,
+  selectScan,
+  selectScanPage,
+} from '../store/scanTable';
 
 const PAGE_SIZE = 30;
 
@@ -9,6 +15,11 @@ export function createScanHistory({ auditTrail, database }) {
       selectScanPage(connection, { ...filters, beforeSeq: cursor, limit: PAGE_SIZE }),
     );
     return { scans, nextCursor: scans.length === PAGE_SIZE ? scans[PAGE_SIZE - 1].seq : null };
+  }
+
+  /** Speeds up the first search. A failure is left for that search to report. */
+  function prepareSearch() {
+    database.runQuery(cacheSearchTexts).catch(() => {});
   }
 
   function getScan(scanId) {
@@ -29,5 +40,5 @@ export function createScanHistory({ auditTrail, database }) {
     });
   }
 
-  return { listScans, getScan, deleteScan, clearHistory };
+  return { listScans, prepareSearch, getScan, deleteScan, clearHistory };
 }

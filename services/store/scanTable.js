@@ -97,6 +97,11 @@ export async function selectScanPage(connection, { verdict, searchText, masksPhi
   return rows.map(toScan);
 }
 
+/** Reads every page that a search scans, which leaves them in SQLite's cache. */
+export function cacheSearchTexts(connection) {
+  return connection.getFirstAsync('SELECT count(maskedText) FROM searchTexts');
+}
+
 async function deleteScansWhere(transaction, condition, params) {
   const { changes } = await transaction.runAsync(`DELETE FROM scans WHERE ${condition}`, params);
   transaction.markChanged('scans');

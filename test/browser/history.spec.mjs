@@ -72,6 +72,23 @@ test('search narrows the list', async ({ app, page }) => {
   await expect(page.getByTestId('history-row')).toHaveText([/Table 12/]);
 });
 
+test('scrolling reaches scans beyond the first page', async ({ app, page }) => {
+  await fillHistory(app, ['Oldest note']);
+  await page.evaluate(() =>
+    globalThis.waryDatabase.execAsync(`
+      WITH RECURSIVE numbers (n) AS (SELECT 2 UNION ALL SELECT n + 1 FROM numbers WHERE n < 70)
+      INSERT INTO scans SELECT n, 'scan-' || n, createdAt, kind, payloadType, payloadKind, verdict, riskScore,
+        phiFound, isRedacted, productId, title, '"Newer note"' FROM numbers, scans`),
+  );
+  await page.reload();
+  await page.getByTestId('history-row').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(app.getVisibleText('Oldest note')).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [100] });
+});
+
 test('Clear history empties the list', async ({ app, page }) => {
   await fillHistory(app, ['Table 12']);
 

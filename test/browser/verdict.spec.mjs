@@ -55,7 +55,7 @@ test('a changed payee is Suspicious until the user confirms it', async ({ app })
 
 test('a Wi-Fi password is hidden until tapped', async ({ app, page }) => {
   await app.pasteCode('WIFI:T:WPA;S:Library;P:quiet-please;;');
-  await app.getVerdictBadge().waitFor();
+  await app.getButton('Show Password').waitFor();
   await expect(page.locator('body')).not.toContainText('quiet-please');
 
   await app.getButton('Show Password').click();

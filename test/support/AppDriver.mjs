@@ -41,8 +41,12 @@ export class AppDriver {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  /** Also waits for the scan's write, which starts with the verdict: a test can reload faster than a user. */
   async closeScreen() {
     await this.getButton('Close').click();
+    await this.page.evaluate(async () => {
+      while (await globalThis.waryDatabase?.isInTransactionAsync());
+    });
   }
 
   /** From the Scan tab, submits `payload` through Paste. */
