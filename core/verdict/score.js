@@ -22,13 +22,16 @@ export function mergeFindings(findings, otherFindings) {
 
 /** Returns `points`, the plain sum; `riskScore`, that sum lifted to the highest floor; and its `verdict`. */
 export function scoreFindings(findings) {
-  const presentFindings = Object.values(findings).filter(Boolean);
-  const points = presentFindings.reduce((sum, { status }) => sum + POINTS_BY_STATUS[status], 0);
-  const floors = presentFindings.map(({ floor }) => floor);
-  if (findings.lookalike?.status === 'fail' && findings.trust?.status === 'fail')
-    floors.push(DANGEROUS_SCORE);
+  const isImpersonation = findings.lookalike?.status === 'fail' && findings.trust?.status === 'fail';
+  let floor = isImpersonation ? DANGEROUS_SCORE : 0;
+  let points = 0;
+  for (const finding of Object.values(findings)) {
+    if (!finding) continue;
+    points += POINTS_BY_STATUS[finding.status];
+    floor = Math.max(floor, finding.floor);
+  }
 
-  const riskScore = Math.min(MAX_SCORE, Math.max(points, ...floors));
+  const riskScore = Math.min(MAX_SCORE, Math.max(points, floor));
   if (riskScore >= DANGEROUS_SCORE) return { points, riskScore, verdict: 'dangerous' };
   return { points, riskScore, verdict: riskScore >= SUSPICIOUS_SCORE ? 'suspicious' : 'safe' };
 }

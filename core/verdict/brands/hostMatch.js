@@ -112,9 +112,8 @@ function matchKeyword(host) {
 }
 
 /** Each label, each word, and each word without a request word that is joined to it. */
-function listTypoCandidates(text) {
+function listTypoCandidates(text, requestWord) {
   const words = text.split(/[^a-z]+/);
-  const [requestWord] = findRequestWords(text);
   const stems = requestWord ? words.flatMap((word) => word.split(requestWord)) : [];
   return new Set(
     text
@@ -125,8 +124,9 @@ function listTypoCandidates(text) {
 }
 
 function matchTypo(text, site) {
-  for (const word of listTypoCandidates(text)) {
-    const hasRequest = findRequestWords(text.replace(word, '-')).length > 0;
+  const [requestWord] = findRequestWords(text);
+  for (const word of listTypoCandidates(text, requestWord)) {
+    const hasRequest = Boolean(requestWord) && findRequestWords(text.replace(word, '-')).length > 0;
     const suffix = word === site.name ? site.suffix : null;
     const keyword = findMisspeltKeyword(word.replace(/-/g, ''), { hasRequest, suffix });
     if (!keyword) continue;

@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import { groupBy } from '../lists/groupBy.js';
 import { KEYWORDS } from './catalog.js';
 import { alignKeyword, getSkeleton } from './skeleton.js';
@@ -7,6 +9,7 @@ function getPrefixKey(text, offset) {
   return (text.charCodeAt(offset) << 16) | (text.charCodeAt(offset + 1) << 8) | text.charCodeAt(offset + 2);
 }
 
+const NO_ENTRIES = [];
 const ENTRIES_BY_PREFIX = groupBy(
   KEYWORDS.map((keyword) => ({ keyword, skeleton: getSkeleton(keyword.text) })),
   ({ skeleton }) => getPrefixKey(skeleton, 0),
@@ -19,8 +22,9 @@ function listCharacterIndexes(text) {
 /**
  * Finds every brand keyword in `text`, also when it is disguised or broken up by hyphens and dots.
  * Each occurrence is `{ keyword, start, end, substitutions }`, the longest keywords first.
+ * Memoized, because the model asks about the same name as check 4.
  */
-export function findOccurrences(text) {
+export const findOccurrences = memoizeOne((text) => {
   const joinedText = text.replace(/[.-]/g, '');
   const skeleton = getSkeleton(joinedText);
   const occurrences = [];
@@ -28,7 +32,7 @@ export function findOccurrences(text) {
   let offset = 0;
 
   for (let start = 0; offset + 2 < skeleton.length; start += 1) {
-    for (const entry of ENTRIES_BY_PREFIX.get(getPrefixKey(skeleton, offset)) ?? []) {
+    for (const entry of ENTRIES_BY_PREFIX.get(getPrefixKey(skeleton, offset)) ?? NO_ENTRIES) {
       if (!skeleton.startsWith(entry.skeleton, offset)) continue;
       const alignment = alignKeyword(joinedText, start, entry.keyword.text);
       if (!alignment) continue;
@@ -43,7 +47,7 @@ export function findOccurrences(text) {
     offset += getSkeleton(joinedText[start]).length;
   }
   return occurrences.sort((first, second) => second.keyword.text.length - first.keyword.text.length);
-}
+});
 
 /** The length of the longest keyword of an often imitated brand in `text`, or 0. */
 export function measureLongestKeyword(text) {

@@ -8,12 +8,16 @@ import { hashGrams } from './nGrams.js';
 import { countMatches, measureText } from './textMeasures.js';
 
 const YEAR = /^20\d\d$/;
+const EMPTY_TEXT_MEASURES = measureText('');
 
+/** `text` with each consonant as c, each vowel as v and each digit as 0. */
 function getShape(text) {
-  return text
-    .replace(/[b-df-hj-np-tv-z]/g, 'c')
-    .replace(/[aeiou]/g, 'v')
-    .replace(/\d/g, '0');
+  let shape = '';
+  for (const character of text) {
+    if (character >= 'a' && character <= 'z') shape += 'aeiou'.includes(character) ? 'v' : 'c';
+    else shape += character >= '0' && character <= '9' ? '0' : character;
+  }
+  return shape;
 }
 
 function hashLabel(text, namespace, wordHashes) {
@@ -34,9 +38,9 @@ export function getModelledLabels({ displayLabels }) {
 
 export function extractHostFeatures(site, letterTables) {
   const { name, subdomain } = getModelledLabels(site);
-  const text = `${subdomain}.${name}`;
+  const text = subdomain ? `${subdomain}.${name}` : name;
   const nameText = measureText(name);
-  const subdomainText = measureText(subdomain);
+  const subdomainText = subdomain ? measureText(subdomain) : EMPTY_TEXT_MEASURES;
 
   return {
     hashGroups: [
@@ -49,11 +53,10 @@ export function extractHostFeatures(site, letterTables) {
         `ending length ${Math.min(site.ending.length, 4)}`,
       ].map(hashText),
     ],
-    measures: [
-      ...nameText.measures,
-      ...subdomainText.measures,
-      ...measureSurprise(name, letterTables),
-      ...measureSurprise(subdomain, letterTables),
+    measures: nameText.measures.concat(
+      subdomainText.measures,
+      measureSurprise(name, letterTables),
+      measureSurprise(subdomain, letterTables),
       countMatches(subdomain, /[^.]+/g),
       Number(site.ending.length === 2),
       Number(site.suffix === 'com'),
@@ -62,6 +65,6 @@ export function extractHostFeatures(site, letterTables) {
       findChargeWords(name).length + findPayingWords(name).length,
       text.split(/[^a-z]+/).filter(isLurePhrase).length,
       measureLongestKeyword(text),
-    ],
+    ),
   };
 }
