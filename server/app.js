@@ -9,19 +9,29 @@ import { createErrorHandler } from './errorHandler.js';
 import { createLogger } from './logger.js';
 import { createProductRouter } from './products/router.js';
 
-// No reply is a web page, so none may load anything or be framed.
-const CONTENT_SECURITY_POLICY = {
-  useDefaults: false,
-  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+// No reply is a web page: none may load anything or be framed, and headers that govern only pages are left out.
+const SECURITY_HEADER_OPTIONS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
 };
 
 function createRateLimiter(limit) {
   return rateLimit({
     windowMs: 60_000,
     limit,
-    standardHeaders: 'draft-7',
     legacyHeaders: false,
-    handler: (_request, _response, next) => next(createError(429, { code: 'rate_limited' })),
+    handler(request, response, next) {
+      response.set('Retry-After', Math.max(1, Math.ceil((request.rateLimit.resetTime - Date.now()) / 1000)));
+      next(createError(429, { code: 'rate_limited' }));
+    },
   });
 }
 
@@ -36,7 +46,7 @@ export function createApp(dependencies) {
   // No client revalidates a JSON reply, so hashing each one is wasted work.
   app.disable('etag');
 
-  app.use(helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }));
+  app.use(helmet(SECURITY_HEADER_OPTIONS));
   app.get('/health', (_request, response) => response.json({ status: 'ok' }));
   app.use('/v1', createRateLimiter(settings.RATE_LIMIT_PER_MINUTE));
   app.use('/v1', createCertificateRouter(dependencies));
