@@ -24,13 +24,30 @@ export function createTreeInputs(groupSums, measures) {
   return [groupSums.reduce((total, sum) => total + sum)].concat(groupSums, measures);
 }
 
+const packedTreesCache = new WeakMap();
+
+/** All of `trees` in three typed arrays, which are faster to walk than the nested lists. */
+function packTrees(trees) {
+  if (!packedTreesCache.has(trees)) {
+    const joinLists = (name) => [].concat(...trees.map((tree) => tree[name]));
+    packedTreesCache.set(trees, {
+      inputIndexes: new Uint8Array(joinLists('inputIndexes')),
+      thresholds: new Float64Array(joinLists('thresholds')),
+      leaves: new Int16Array(joinLists('leaves')),
+    });
+  }
+  return packedTreesCache.get(trees);
+}
+
 /** Every level of an oblivious tree asks one question, so the answers spell the index of the leaf. */
 export function scoreTrees(trees, inputs) {
+  const { inputIndexes, thresholds, leaves } = packTrees(trees);
+  const depth = thresholds.length / trees.length;
   let score = 0;
-  for (const { inputIndexes, thresholds, leaves } of trees) {
-    let leafIndex = 0;
-    for (let level = 0; level < thresholds.length; level += 1) {
-      leafIndex = leafIndex * 2 + Number(inputs[inputIndexes[level]] > thresholds[level]);
+  for (let treeIndex = 0; treeIndex < trees.length; treeIndex += 1) {
+    let leafIndex = treeIndex;
+    for (let splitIndex = treeIndex * depth; splitIndex < (treeIndex + 1) * depth; splitIndex += 1) {
+      leafIndex = (leafIndex << 1) | (inputs[inputIndexes[splitIndex]] > thresholds[splitIndex]);
     }
     score += leaves[leafIndex];
   }
