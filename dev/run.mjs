@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import { DEV_DIRECTORY, EXPO_CLI_PATH, getExpoEnvironment } from '../scripts/expoCli.mjs';
 import { startDevBackend } from './backend/index.mjs';
-import { DEV_DIRECTORY, EXPO_CLI_PATH, getExpoEnvironment } from './expoCli.mjs';
 import { APP_PORT, BACKEND_PORT } from './ports.mjs';
 import { ensureLocalDatabase, runStatement } from './postgres.mjs';
 

@@ -2,7 +2,7 @@ import { mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'n
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY } from '../dev/expoCli.mjs';
+import { ROOT_DIRECTORY } from './expoCli.mjs';
 import { exportPhoneBundles, listBundledPackageDirectories } from './exportPhoneBundles.mjs';
 
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'assets/licences.generated.json');

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY, runExpoCommand } from '../dev/expoCli.mjs';
+import { ROOT_DIRECTORY, runExpoCommand } from './expoCli.mjs';
 
 const readJson = async (filePath) => JSON.parse(await readFile(filePath, 'utf8'));
 

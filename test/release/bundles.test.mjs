@@ -2,7 +2,7 @@ import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY } from '../../dev/expoCli.mjs';
+import { ROOT_DIRECTORY } from '../../scripts/expoCli.mjs';
 import { exportPhoneBundles, listBundledPackageDirectories } from '../../scripts/exportPhoneBundles.mjs';
 
 const EXPORT_TIMEOUT_MS = 20 * 60_000;

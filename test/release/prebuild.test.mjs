@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DOMParser } from '@xmldom/xmldom';
 
-import { ROOT_DIRECTORY, runExpoCommand } from '../../dev/expoCli.mjs';
+import { ROOT_DIRECTORY, runExpoCommand } from '../../scripts/expoCli.mjs';
 
 const PREBUILD_TIMEOUT_MS = 5 * 60_000;
 const PREBUILD_INPUTS = ['app.config.js', 'package.json', 'assets', 'plugins'];

@@ -1,6 +1,6 @@
 import express from 'express';
 
-import { DEV_DIRECTORY, runExpoCommand } from '../../dev/expoCli.mjs';
+import { DEV_DIRECTORY, runExpoCommand } from '../../scripts/expoCli.mjs';
 import { startHttpServer } from '../../dev/listen.mjs';
 
 /** Exports the dev entry for the web, in production mode, to `outputDirectory`. */

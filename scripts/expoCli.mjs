@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
-export const DEV_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
+export const DEV_DIRECTORY = fileURLToPath(new URL('../dev', import.meta.url));
 export const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
