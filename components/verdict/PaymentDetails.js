@@ -13,9 +13,8 @@ import { SeparatedRows } from '../Card';
 import { ValueRow } from '../Row';
 
 function getPaymentRows({ payment, payee }) {
-  const place = [getCountry(payment.country)?.flag, payment.city ?? getCountry(payment.country)?.name]
-    .filter(Boolean)
-    .join(' ');
+  const country = getCountry(payment.country);
+  const place = [country?.flag, payment.city ?? country?.name].filter(Boolean).join(' ');
   const changedFrom = payee?.changedFrom;
   const rows = [
     { label: getText('verdict.payment.place'), value: place },

@@ -128,7 +128,9 @@ export function createScanner({ auditTrail, clock, crypto, database, quota, verd
       earlierPayees,
       isSaved: true,
     });
-    savePromise.then((isSaved) => isSaved || verdictReports.markUnsaved(scan.id));
+    savePromise.then((isSaved) => {
+      if (!isSaved) verdictReports.markUnsaved(scan.id);
+    });
     return scan;
   }
 
